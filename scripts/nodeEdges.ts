@@ -1,0 +1,22 @@
+import { openNodeDatabase } from '@/lib/db/nodeDatabase';
+import { type NodeFiles, nodeFiles } from '@/lib/files/nodeFiles';
+import { startNodeWorker } from '@/lib/pdf/nodeWorker';
+import { openPdf } from '@/lib/pdf/openPdf';
+import type { Edges } from '@/modules/import/data/edges';
+import { blobExtractor } from '@/modules/import/extractor/blobExtractor';
+
+export type NodeEdges = Edges & Pick<NodeFiles, 'pick'>;
+
+/** Import's edges under Node: files in `folder`, and the database in memory unless given a path. */
+export async function nodeEdges(folder: string, databasePath?: string): Promise<NodeEdges> {
+  const { store, blob, pick } = nodeFiles(folder);
+  return {
+    database: await openNodeDatabase(databasePath),
+    files: store,
+    extract: blobExtractor(blob, (source, signal) =>
+      openPdf(source, { startWorker: startNodeWorker, signal })
+    ),
+    isAwake: () => true,
+    pick,
+  };
+}
