@@ -10,10 +10,13 @@ const SCRIPT_REACH = 0.7;
 const SCRIPT_GAP = 0.35;
 const SCRIPT_SHIFT = 0.12;
 const SCRIPT_SIZE = 0.85;
+const STACK_LEADING = 1.4;
 const OVERLAP = 0.6;
 
 const RAISED_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
 const ENDS_WITH_V = /(?:^|[^A-Za-z])[Vv]$/;
+/** Between two lower-case words, or two sentences. */
+const PROSE_JOINT = /[a-z][,.;]?\t[a-z]{2}|[a-z]{3}\.\t[A-Z][a-z]/;
 const SUBSCRIPT = /^[A-Za-z0-9]{1,5}\b/;
 
 function isSubscriptOf(base: Piece, piece: Piece): boolean {
@@ -54,7 +57,7 @@ function continuation(fragment: Piece, piece: Piece): string | null {
   if (isSmall && rise > SCRIPT_SHIFT && gap < SCRIPT_GAP && /^\d{1,2}\)?$/.test(piece.text)) {
     return piece.text.replace(/\d/g, (digit) => RAISED_DIGITS.charAt(Number(digit)));
   }
-  const isProse = /[a-z][,.;]?$/.test(fragment.text) && /^[a-z]{2}/.test(piece.text);
+  const isProse = gap > CELL_GAP && PROSE_JOINT.test(`${fragment.text.slice(-4)}\t${piece.text.slice(0, 2)}`);
   if (gap > (isProse ? PROSE_GAP : CELL_GAP)) return null;
   if (/\d$/.test(fragment.text) && /^\d/.test(piece.text)) {
     // Numbers that are far apart, or that overlap, belong to different cells.
@@ -63,11 +66,22 @@ function continuation(fragment: Piece, piece: Piece): string | null {
   return (gap > WORD_GAP || gap < -OVERLAP || piece.isSpaced ? ' ' : '') + piece.text;
 }
 
+/** A label set one letter under another, down the side of a table. */
+function isStacked(above: Piece | undefined, piece: Piece): boolean {
+  if (above?.text.length !== 1 || !/^[A-Za-z][a-z]$/.test(above.text + piece.text)) return false;
+  const drop = (piece.y - above.y) / piece.size;
+  return Math.abs(piece.left - above.left) < piece.size * SCRIPT_GAP && drop > 0 && drop < STACK_LEADING;
+}
+
 /** Joins pieces into fragments: unbroken stretches of one printed line. */
 export function joinFragments(pieces: Piece[]): Piece[] {
   const fragments: Piece[] = [];
   let fragment: Piece | undefined;
-  for (const piece of pieces) {
+  for (const [index, piece] of pieces.entries()) {
+    if (fragment && isStacked(pieces[index - 1], piece)) {
+      fragment.text += piece.text;
+      continue;
+    }
     const more = fragment ? continuation(fragment, piece) : null;
     if (!fragment || more === null) {
       fragment = { ...piece };

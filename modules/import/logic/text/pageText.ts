@@ -1,5 +1,6 @@
 import type { PageText } from '@/schemas/page.schema';
 
+import { readAcross } from './columns';
 import { joinFragments, joinSubscripts } from './fragments';
 import { type LineBox, writeLayout } from './layout';
 import { splitMargins } from './margins';
@@ -32,7 +33,7 @@ export function buildPageText(runs: TextRun[], frame: PageFrame): PageText {
   const pieces = joinSubscripts(withoutDoublePrint(withoutChangeBars(placeRuns(runs, frame))));
   const turn = commonest(pieces, (piece) => piece.turn) ?? 0;
   const height = turn % 2 ? frame.width : frame.height;
-  const { header, body, footer } = splitMargins(buildRows(joinFragments(pieces)), turn, height);
+  const { header, body, footer } = splitMargins(readAcross(buildRows(joinFragments(pieces))), turn, height);
 
   const rows = [...header, ...body, ...footer];
   const fonts = [

@@ -27,7 +27,8 @@ function rowsBeside(rows: Row[], fragment: Piece): number {
     const reach = Math.min(fragment.size, row[0].size) * LEVEL;
     if (row[0].turn !== fragment.turn || bottomOf(row) < fragment.y - reach) break;
     const isTooHigh = bottomOf(row) - fragment.y > fragment.size * TALLEST_CELL;
-    if (isTooHigh || fragment.left < row[0].left) return 0;
+    if (isTooHigh) return topOf(row) - bottomOf(rows.at(-1) ?? row) > row[0].size * TALLEST_CELL ? count : 0;
+    if (fragment.left < row[0].left) break;
     // Rows that have cells of their own make a column of the page, which stays apart.
     if (count > 0 && row.length > 1 && (rows.at(-1)?.length ?? 0) > 1) return 0;
     count += 1;
@@ -79,7 +80,9 @@ export function buildRows(fragments: Piece[]): Row[] {
   return rows;
 }
 
-/** A space joins the lines of one cell, and a tab parts cells. */
+const LEADER = / ?(?:[.…·][ \t]?){4,}|\t?…{2,}\.*\s?/g;
+
+/** A space joins the lines of one cell, and a tab parts cells. A dot leader is cut short. */
 export function rowText(row: Row): string {
   return row
     .map((fragment, index) => {
@@ -88,5 +91,7 @@ export function rowText(row: Row): string {
       const wouldFuse = /\d$/.test(previous.text) && /^\d/.test(fragment.text);
       return (isUnder(previous, fragment, CELL_LEADING) && !wouldFuse ? ' ' : '\t') + fragment.text;
     })
-    .join('');
+    .join('')
+    .replace(LEADER, ' .... ')
+    .trim();
 }

@@ -1,0 +1,90 @@
+import type { PostingsByTerm } from '../postings';
+import type { Role } from '../structure/chapters';
+import { ASIDE, type PagePassages, type Passage } from '../structure/passages';
+import { isValueWord } from '../structure/values';
+import { IMPLIED } from './doubt';
+import type { Reading } from './readings';
+
+/** Where the authority on a limit, or on a procedure, is least and most likely to stand. */
+const ROLE_COST: Record<Reading['seeks'], Record<Role, number>> = {
+  value: { limitations: 0, general: 0.8, performance: 0.8, normal: 1, emergency: 1.3, other: 1.3 },
+  procedure: { emergency: 0, normal: 0.2, other: 1.4, general: 1.4, performance: 2, limitations: 2 },
+};
+const NO_STEPS_COST = 0.5;
+
+const seeksOf = ({ kind }: Passage): Reading['seeks'] => (kind === 'heading' || kind === 'cue' ? 'procedure' : 'value');
+
+/** What a passage's place counts against it, whatever the query. */
+export function placeCost(passage: Passage, role: Role): number {
+  const seeks = seeksOf(passage);
+  return ROLE_COST[seeks][role] + (seeks === 'procedure' && !passage.hasSteps ? NO_STEPS_COST : 0);
+}
+
+// A posting packs a page, a passage's place on it, and a rough cost by which to choose candidates.
+const PASSAGES_PER_PAGE = 256;
+const COSTS = 16;
+const BORROWED_COST = 3;
+const WORDS_PER_COST = 4;
+const MAX_CANDIDATES = 24;
+
+/** Concepts share the index with terms, under a sign that no term holds. */
+export const conceptKey = (seeks: Reading['seeks'], name: string): string => (seeks === 'value' ? '=' : '>') + name;
+
+export const keysOf = (readings: Reading[]): string[] => readings.flatMap(({ seeks, required }) => required.map((name) => conceptKey(seeks, name)));
+
+export const pageOfPosting = (posting: number): number => Math.floor(posting / COSTS / PASSAGES_PER_PAGE);
+export const costOfPosting = (posting: number): number => (posting % COSTS) / COSTS;
+
+export function addPassagePostings(index: PostingsByTerm, pageNo: number, { role, passages }: PagePassages): void {
+  passages.slice(0, PASSAGES_PER_PAGE).forEach((passage, place) => {
+    const own = passage.words.split(' ');
+    const length = passage.kind === 'row' ? own.findIndex(isValueWord) : own.length;
+    const cost = Math.round(placeCost(passage, role) * 2 + length / WORDS_PER_COST);
+    const seen = new Set<string>();
+    const add = (word: string, wordCost: number): void => {
+      const name = word.startsWith(ASIDE) || isValueWord(word) ? word.slice(1) : word;
+      if (!name || seen.has(name) || (isValueWord(word) && !IMPLIED.has(name))) return;
+      seen.add(name);
+      const key = conceptKey(seeksOf(passage), name);
+      const posting = (pageNo * PASSAGES_PER_PAGE + place) * COSTS + Math.min(wordCost, COSTS - 1);
+      if (!index.get(key)?.push(posting)) index.set(key, [posting]);
+    };
+    for (const word of own) add(word, cost);
+    const above = [passage.heading?.words ?? '', passage.columns?.words ?? '', ...passage.context];
+    for (const word of above.join(' ').split(' ')) add(word, cost + BORROWED_COST);
+  });
+}
+
+export type Candidate = { page: number; place: number };
+
+/** The likeliest passages that hold every word of some reading. Only these are read and judged. */
+export function candidatesOf(readings: Reading[], index: PostingsByTerm): Candidate[] {
+  const costs = new Map<number, number>();
+  for (const { seeks, required, doubt } of readings) {
+    const lists = required.map((name) => index.get(conceptKey(seeks, name)) ?? []).sort((a, b) => a.length - b.length);
+    for (const posting of lists[0] ?? []) {
+      const id = Math.floor(posting / COSTS);
+      let total = 0;
+      for (const list of lists) if ((total += costIn(list, id)) === Infinity) break;
+      const cost = total / lists.length + doubt * 2;
+      if (cost < (costs.get(id) ?? Infinity)) costs.set(id, cost);
+    }
+  }
+  return [...costs]
+    .sort((a, b) => a[1] - b[1] || a[0] - b[0])
+    .slice(0, MAX_CANDIDATES)
+    .map(([id]) => ({ page: Math.floor(id / PASSAGES_PER_PAGE), place: id % PASSAGES_PER_PAGE }));
+}
+
+/** Postings ascend, so this is a binary search. */
+function costIn(postings: number[], id: number): number {
+  const least = id * COSTS;
+  let low = 0;
+  for (let high = postings.length; low < high; ) {
+    const middle = (low + high) >> 1;
+    if ((postings[middle] ?? 0) < least) low = middle + 1;
+    else high = middle;
+  }
+  const cost = (postings[low] ?? Infinity) - least;
+  return cost < COSTS ? cost : Infinity;
+}

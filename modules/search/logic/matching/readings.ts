@@ -1,0 +1,90 @@
+import { conceptNames, conceptSet, conceptsOf } from '../concepts';
+import { valueWord } from '../structure/values';
+import { tokenize } from '../tokens';
+import { type Topic, TOPICS } from '../vocabulary/topics';
+import { MEASURES_OF } from '../vocabulary/units';
+import { NEUTRAL_WORDS, PROCEDURE_WORDS } from '../vocabulary/words';
+
+/** One way in which a manual may state what a query asks for. */
+export type Reading = {
+  seeks: 'value' | 'procedure';
+  /** The concepts that a passage must hold. */
+  required: string[];
+  /** The concepts that it may hold at no cost. */
+  welcome: Set<string>;
+  never: Set<string>;
+  /** The value words that answer it; empty for any. */
+  values: string[];
+  /** The query asks for a maximum, which a list of limits need not say in so many words. */
+  wantsMaximum: boolean;
+  doubt: number;
+};
+
+export const NEUTRAL = conceptSet(NEUTRAL_WORDS);
+const PROCEDURAL = conceptSet(PROCEDURE_WORDS);
+const QUANTITIES = new Map(Object.entries(MEASURES_OF).flatMap(([word, measures]) => conceptNames(word).map((name) => [name, measures])));
+const LOOSE_NAME_DOUBT = 1.2;
+const UNSURE_INTENT_DOUBT = 1;
+
+const phrasesOf = (list: string): string[] => list.split(', ');
+const ASKED = TOPICS.flatMap((topic) => phrasesOf(topic.asked).map((phrase) => ({ topic, names: conceptNames(phrase) })));
+
+export function queryConcepts(query: string): string[] {
+  return [...new Set(conceptsOf(query, tokenize(query)).map(({ name }) => name))];
+}
+
+const isNeeded = (name: string): boolean => !NEUTRAL.has(name) && name !== 'maximum';
+
+/** The topic that explains most of the query. One whose other words name another quantity is not it. */
+function topicOf(names: string[]): (typeof ASKED)[number] | undefined {
+  const fit = ({ names: asked }: (typeof ASKED)[number]): number => asked.length + asked.filter(isNeeded).length * 2;
+  return ASKED.filter(({ topic, names: asked }) => {
+    if (!asked.every((name) => names.includes(name))) return false;
+    const rest = names.filter((name) => !asked.includes(name));
+    if (!topic.measures) return !rest.some((name) => QUANTITIES.has(name) || name === 'maximum' || name === 'limit');
+    if (rest.some((name) => conceptSet(topic.never).has(name))) return false;
+    if (asked.length === 1 && rest.some((name) => PROCEDURAL.has(name) && name !== 'start')) return false;
+    return rest.every((name) => QUANTITIES.get(name)?.some((measure) => topic.measures?.includes(measure)) ?? true);
+  }).sort((a, b) => fit(b) - fit(a))[0];
+}
+
+function topicReadings(names: string[], topic: Topic, asked: string[]): Reading[] {
+  const isImplied = (name: string): boolean => !!topic.measures && QUANTITIES.has(name);
+  const rest = names.filter((name) => !asked.includes(name) && isNeeded(name) && !isImplied(name));
+  const stated = phrasesOf(topic.stated ?? topic.asked).map((phrase) => ({ isLoose: phrase.startsWith('~'), names: conceptNames(phrase.replace('~', '')) }));
+  const welcome = new Set([...names, ...stated.flatMap((phrase) => phrase.names), ...conceptSet(topic.with)]);
+  const never = new Set([...conceptSet(topic.never)].filter((name) => !names.includes(name)));
+  return stated.map((phrase) => ({
+    seeks: topic.measures ? 'value' : 'procedure',
+    required: [...new Set([...phrase.names, ...rest])],
+    welcome,
+    never,
+    values: (topic.measures ?? []).map(valueWord),
+    wantsMaximum: names.includes('maximum'),
+    doubt: phrase.isLoose ? LOOSE_NAME_DOUBT : 0,
+  }));
+}
+
+/** A query that names no topic is taken at its word. */
+function plainReadings(names: string[]): Reading[] {
+  const required = names.filter(isNeeded);
+  if (!required.length) return [];
+  const quantity = required.findLast((name) => QUANTITIES.has(name));
+  const wantsMaximum = names.includes('maximum');
+  const asksLimit = wantsMaximum || names.includes('limit') || names.includes('minimum');
+  const asksProcedure = !asksLimit && names.some((name) => PROCEDURAL.has(name) || (quantity && (name === 'low' || name === 'high')));
+  const shared = { required, welcome: new Set(names), never: new Set<string>(), wantsMaximum };
+  const values = (QUANTITIES.get(quantity ?? '') ?? []).map(valueWord);
+  const value: Reading = { ...shared, seeks: 'value', values, doubt: 0 };
+  const procedure: Reading = { ...shared, seeks: 'procedure', values: [], doubt: 0 };
+  if (asksProcedure) return quantity ? [procedure, { ...value, doubt: UNSURE_INTENT_DOUBT }] : [procedure];
+  // "Max" alone, or "speed" alone, names no one limit.
+  if (asksLimit || quantity) return required.length > 1 || wantsMaximum || required[0] !== 'speed' ? [value] : [];
+  return [procedure, { ...value, doubt: UNSURE_INTENT_DOUBT }];
+}
+
+export function readingsOf(query: string): Reading[] {
+  const names = queryConcepts(query);
+  const found = topicOf(names);
+  return found ? topicReadings(names, found.topic, found.names) : plainReadings(names);
+}

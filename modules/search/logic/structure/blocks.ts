@@ -1,0 +1,69 @@
+import { isHeading } from './headings';
+import { follows, indent, type ReadLine } from './lines';
+
+/** Lines that are read as one: a heading, a table's column heads, a row, or a paragraph. */
+export type Block = { kind: 'heading' | 'columns' | 'row' | 'prose'; lines: [ReadLine, ...ReadLine[]] };
+
+/** In ems: a line that starts this far in stands under the row's values, not under its name. */
+const UNDER_VALUES = 3.5;
+const HANGING = 0.4;
+const RUNS_ON = /^(?:[a-z]{2}|\(|\.{4})/;
+const SYMBOL = /^v[A-Z0-9]/;
+const LEFT_OPEN = /\([^)]*$|(?:[,-]|\.{4}|\b(?:the|of|and|or|to|for|with|at|in|by|is|are|per))$/;
+
+const runsOn = (line: ReadLine): boolean => !line.isItem && !SYMBOL.test(line.text) && RUNS_ON.test(line.text);
+const cellCount = (line: ReadLine): number => line.text.split('\t').length;
+
+/** A name that wraps, with its value on the last line. */
+function wrapsInto(line: ReadLine, next: ReadLine | undefined, after: ReadLine | undefined): boolean {
+  if (!next || line.hasCells || line.depth || line.isProse || next.isProse || next.isItem) return false;
+  if (!follows(line, next) || line.text.endsWith(':') || line.font !== next.font) return false;
+  if (LEFT_OPEN.test(line.text) || runsOn(next)) return next.hasCells || !!after?.hasCells;
+  const returns = !after || indent(line, after) < HANGING;
+  return !line.hasValue && next.hasCells && indent(line, next) > HANGING && returns;
+}
+
+/** A second unit, a qualifier or another variant, set under the row. */
+function continuesRow({ lines }: Block, line: ReadLine): boolean {
+  const [first] = lines;
+  const last = lines[lines.length - 1] ?? first;
+  if (line.depth || line.top < last.bottom || line.top - last.bottom > last.size * 2.6) return false;
+  if (last.text.endsWith('....') || line.text.startsWith('....')) return true;
+  if (indent(first, line) > UNDER_VALUES && first.hasCells) return line.hasValue || (follows(last, line) && line.font === last.font);
+  return follows(last, line) && runsOn(line) && (!line.hasCells || /^(?:if|with|without|at|above|below|\()/.test(line.text));
+}
+
+function continuesProse({ lines }: Block, line: ReadLine): boolean {
+  const last = lines[lines.length - 1] ?? lines[0];
+  if (line.isItem || line.depth || !follows(last, line) || /\.{4}/.test(line.text)) return false;
+  return line.isProse || runsOn(line) || (!line.hasCells && !/[.:!]$/.test(last.text));
+}
+
+function isColumnHeads(line: ReadLine, next: ReadLine | undefined): boolean {
+  if (line.isItem || line.depth || line.isProse || !next || cellCount(line) < 2 || cellCount(next) < 2) return false;
+  if (line.hasValue) return line.font > 0 && cellCount(line) > 2 && (next.font === 0 || !next.hasValue);
+  return !/:\t|\t[:-]/.test(line.text);
+}
+
+export function blocksOf(lines: ReadLine[]): Block[] {
+  const blocks: Block[] = [];
+  let isWrapping = false;
+  lines.forEach((line, index) => {
+    const open = blocks[blocks.length - 1];
+    const next = lines[index + 1];
+    const wasWrapping = isWrapping;
+    isWrapping = wrapsInto(line, next, lines[index + 2]);
+    const heads = !isWrapping && isHeading(line, lines[index - 1], next);
+    const isSetOff = heads && (line.font !== open?.lines[0].font || !/[a-z]/.test(line.text));
+    const isColumns = isColumnHeads(line, next);
+    const continues =
+      (open?.kind === 'row' && (wasWrapping || continuesRow(open, line))) ||
+      (open?.kind === 'prose' && !isSetOff && continuesProse(open, line)) ||
+      (open?.kind === 'columns' && isColumns && (!line.hasValue || line.font > 0));
+    if (open && continues) open.lines.push(line);
+    else if (isColumns) blocks.push({ kind: 'columns', lines: [line] });
+    else if (heads) blocks.push({ kind: 'heading', lines: [line] });
+    else blocks.push({ kind: line.isProse ? 'prose' : 'row', lines: [line] });
+  });
+  return blocks;
+}

@@ -1,0 +1,65 @@
+import type { Line, PageLines } from '@/modules/import/logic/text/layout';
+
+export type Role = 'limitations' | 'emergency' | 'normal' | 'performance' | 'general' | 'other';
+
+export type Chapter = { role: Role; isSupplement: boolean };
+
+/** Chapters are known by title, since older and light-sport manuals number them differently. */
+const TITLES: [Role, RegExp][] = [
+  ['limitations', /limitations?\b|operating limits/i],
+  ['emergency', /emergenc|abnormal|malfunction/i],
+  ['normal', /normal (?:operati|proc)|operating (?:instructions|procedures|check)|normal check/i],
+  ['performance', /performance|operational data/i],
+  ['other', /(?:weight|mass) (?:and|&) balance|description|systems|handling|servic|maintenance|equipment list|design info|safety (?:tips|info)/i],
+  ['general', /\bgeneral\b|specification|technical data/i],
+];
+const CHAPTER_NUMBER = /^(?:(?:section|chapter|part) ?[\divx]{1,4}[A-Z]?\b|\d{1,2}\.?0?\s)[\s.:–-]*/i;
+const SUPPLEMENT = /\bsupplements?\b/i;
+const MAX_TITLE_CHARS = 48;
+const LARGE_TYPE = 1.15;
+
+const CONTENTS_TITLE = /^(?:table of )?contents\b|^(?:alphabetical )?index$|list of effective|(?:log|record) of revisions/i;
+const CONTENTS_ENTRY = /[A-Za-z)].*(?:\.{4}|\t)\s*(?:\d{1,2}[A-Z]? ?[-–.] ?)?(\d{1,3})$/;
+const MIN_CONTENTS_ENTRIES = 4;
+
+/** Dot leaders also carry limits, so a contents page is known by page numbers that keep rising. */
+export function isContents({ header, body }: PageLines): boolean {
+  const pages = body.flatMap(({ text }) => {
+    const page = /\d$/.test(text) && !/\t\d.*\t/.test(text) ? CONTENTS_ENTRY.exec(text)?.[1] : undefined;
+    return page ? [Number(page)] : [];
+  });
+  if (pages.length && [...header, ...body.slice(0, 4)].some(({ text }) => CONTENTS_TITLE.test(text))) return true;
+  const rising = pages.filter((page, index) => page >= (pages[index - 1] ?? 0)).length;
+  return pages.length >= Math.max(MIN_CONTENTS_ENTRIES, body.length * 0.4) && rising >= pages.length * 0.8;
+}
+
+const roleOf = (title: string): Role | undefined => TITLES.find(([, pattern]) => pattern.test(title))?.[0];
+
+/** A chapter's title: numbered as one, or in large type at the head of the page. */
+function titleAt(lines: Line[], index: number, bodySize: number): string | undefined {
+  const line = lines[index];
+  if (!line || line.text.length > MAX_TITLE_CHARS + 12 || /[a-z]\.$|\.{4}/.test(line.text)) return undefined;
+  const number = CHAPTER_NUMBER.exec(line.text)?.[0];
+  const isSetOff = line.size > bodySize * LARGE_TYPE || !/[a-z]/.test(line.text);
+  if (number && (/^\D/.test(number) ? isSetOff || line.font > 0 : isSetOff && index < 3)) {
+    return line.text.slice(number.length) || lines[index + 1]?.text.slice(0, MAX_TITLE_CHARS);
+  }
+  const isBareTitle = /^(?:(?:operating )?limitations|(?:emergency|normal) (?:procedures|checklists?)|performance|supplements?)$/i;
+  return isSetOff && index < 3 && isBareTitle.test(line.text) ? line.text : undefined;
+}
+
+/** The chapter that a page is in: by its running header, by a title on it, or else the last page's. */
+export function chapterOf({ header, body, footer }: PageLines, previous: Chapter): Chapter {
+  const bodySize = body.map(({ size }) => size).sort((a, b) => a - b)[body.length >> 1] ?? 0;
+  const titles = body.flatMap((_, index) => titleAt(body, index, bodySize) ?? []);
+  const running = header.map(({ text }) => text).join(' ');
+  // A page that lists several chapters opens none of them, unless it is a supplement's short run.
+  const title = titles.length <= 2 || previous.isSupplement ? titles.find(roleOf) : undefined;
+  const inMargin = [...header, ...footer].some(({ text }) => SUPPLEMENT.test(text));
+  const opensSupplements = titles.length <= 2 && previous.role !== 'general' && titles.some((one) => SUPPLEMENT.test(one));
+  const headerRole = roleOf(running);
+  return {
+    role: roleOf(title ?? '') ?? headerRole ?? (opensSupplements ? 'other' : previous.role),
+    isSupplement: inMargin || opensSupplements || (previous.isSupplement && !headerRole),
+  };
+}

@@ -1,0 +1,81 @@
+import { follows, indent, type ReadLine } from './lines';
+import { isValueWord } from './values';
+
+/** An open heading. It is plain data, because it is carried over page breaks and between batches. */
+export type Heading = {
+  text: string;
+  words: string[];
+  /** Its offset in the page's text, or -1 once it is carried over. */
+  start: number;
+  left: number;
+  size: number;
+  depth: number;
+  /** How strongly its type sets it off. 0 is a plain label over a few values. */
+  emphasis: number;
+  /** Whether what stands under it is indented, so that a line back at its margin closes it. */
+  indents?: boolean;
+};
+
+const MAX_HEADING_WORDS = 12;
+const MAX_LABEL_WORDS = 6;
+const SIZE_STEP = 1.12;
+const INDENT = 0.45;
+const CALLOUT = /^\W*(?:notes?|caution|warning|important|attention|end of|continued|land (?:as soon|immediately)|intentionally|figure|fig\b)(?! (?:and |\/ ?|& )?(?:caution |warning )?(?:lights?|lamps?|messages?))/i;
+const UNFINISHED = /[,;-]$|\b(?:the|of|and|or|to|for|with|at|in|by|is|are)$/;
+
+const isCapitals = (text: string): boolean => /[A-Z]{3}/.test(text) && !/[a-z]{2}/.test(text.replace(/\(.*/, ''));
+
+function emphasisOf(line: ReadLine): number {
+  return (isCapitals(line.text) ? 2 : 0) + (line.font > 0 ? 2 : 0) + (line.isItem || line.text.endsWith(':') ? 1 : 0);
+}
+
+export function isHeading(line: ReadLine, previous: ReadLine | undefined, next: ReadLine | undefined): boolean {
+  const { text, words, depth } = line;
+  const length = text.split(/\s/).length;
+  if (!words.length || length > MAX_HEADING_WORDS || CALLOUT.test(text) || text.includes('....')) return false;
+  if (depth) return !line.hasCells || !line.hasValue;
+  if (line.hasCells && !isCapitals(text)) return false;
+  if (!/^(?:\W{1,2}|\(?\w{1,3}[.)]\s+)?[A-ZÀ-ÞА-Я]/.test(text) || UNFINISHED.test(text)) return false;
+  if (/[a-z]{2}[.!]$/.test(text) || /\s[-–]\s?[a-z]/.test(text) && line.font === 0) return false;
+
+  const isSetOff = line.font > 0 || isCapitals(text);
+  const endsInValue = isValueWord(words[words.length - 1]?.name ?? '');
+  if (line.hasValue && (!isSetOff || line.hasCells || (endsInValue && !/\b(?:below|above|between|over|under)\b/i.test(text)))) return false;
+  if (line.hasCells && text.split('\t').length > 2) return false;
+  if (next && /^[a-z]{2,}\s/.test(next.text) && follows(line, next) && !next.hasValue) return false;
+  if (isSetOff) return !(line.isItem && /^\d/.test(text) && previous?.isItem && follows(previous, line));
+  if (line.isProse) return false;
+  if (text.endsWith(':')) return true;
+  if (!next || length > MAX_LABEL_WORDS) return false;
+  // A plain line heads what follows only if that is a value, or a list that it is no part of.
+  return line.isItem ? next.hasValue && !next.isItem : (next.hasValue && !next.isProse) || /^1[.)]\s/.test(next.text);
+}
+
+export function headingOf(line: ReadLine): Heading {
+  const { text, start, left, size, depth } = line;
+  const words = line.words.map(({ name }) => name).filter((name) => !isValueWord(name));
+  return { text, words, start, left, size, depth, emphasis: emphasisOf(line) };
+}
+
+function outranks(open: Heading, next: Heading): boolean {
+  if (open.depth && next.depth) return open.depth < next.depth;
+  if (next.size > open.size * SIZE_STEP) return false;
+  if (open.size > next.size * SIZE_STEP) return true;
+  if (open.depth || next.depth) return open.depth > 0;
+  if (open.emphasis !== next.emphasis) return open.emphasis > next.emphasis;
+  return open.start >= 0 && (next.left - open.left) / open.size > INDENT;
+}
+
+export function openHeading(open: Heading[], heading: Heading): Heading[] {
+  const kept = open.findIndex((other) => !outranks(other, heading));
+  return [...(kept < 0 ? open : open.slice(0, kept)), heading];
+}
+
+/** A plain label reaches only as far as the lines that are set under it. */
+export function closeLabels(open: Heading[], line: ReadLine): Heading[] {
+  const last = open[open.length - 1];
+  if (!last || last.depth || last.emphasis > 1 || last.start < 0) return open;
+  const offset = indent(last, line);
+  last.indents ??= offset > INDENT;
+  return offset < (last.indents ? INDENT : -2 * INDENT) ? closeLabels(open.slice(0, -1), line) : open;
+}

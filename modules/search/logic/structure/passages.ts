@@ -1,0 +1,150 @@
+import type { PageLines } from '@/modules/import/logic/text/layout';
+
+import { type Concept, conceptsOf } from '../concepts';
+import type { Token } from '../tokens';
+import { unitsNamedIn } from '../vocabulary/units';
+import { type Block, blocksOf } from './blocks';
+import { type Chapter, chapterOf, isContents } from './chapters';
+import { closeLabels, type Heading, headingOf, openHeading } from './headings';
+import { readBody } from './lines';
+import { isValueWord, markValues, valueWord } from './values';
+
+/** A stretch of whole lines that states a value or opens a procedure. Word lists are joined by spaces. */
+export type Passage = {
+  /** A `cue` is a clause or a table cell that does a heading's work: "To stop the engine, …". */
+  kind: 'heading' | 'cue' | 'row' | 'step' | 'sentence';
+  start: number;
+  end: number;
+  /** Its own words and values, in order. A word in brackets is marked with "(". */
+  words: string;
+  /** The words of the headings above the nearest one. */
+  context: string[];
+  /** The nearest heading, and the column heads over a row. */
+  heading?: Above;
+  columns?: Above;
+  /** For a heading: whether a checklist follows. */
+  hasSteps?: boolean;
+};
+
+/** `start` is -1 for a heading on an earlier page. */
+type Above = { text: string; start: number; words: string };
+
+/** `bodyEnd` is where the running footer starts. */
+export type PagePassages = Chapter & { bodyEnd: number; passages: Passage[] };
+
+/** What a page takes over from the one before. */
+export type Carry = Chapter & { headings: Heading[] };
+
+export const FIRST_PAGE: Carry = { role: 'general', isSupplement: false, headings: [] };
+export const ASIDE = '(';
+
+const MAX_CONTEXT_HEADINGS = 3;
+const STEP_LOOKAHEAD = 8;
+const GLOSSARY = /definition|abbreviation|terminology|glossary|symbols|conversion/i;
+const EXAMPLE = /\b(?:example|sample)\b/i;
+const SENTENCE_END = /(?<!\b(?:max|min|approx|no|fig|para|temp|gals?|imp|in|ft|[A-Za-z]))[.!?]\s+(?=[A-Z])/g;
+const CUE = /^(?:To|If|In (?:case|the event|cold|hot)|When|Should)\b[^,.]{5,70}/;
+
+function wordList(text: string, words: Concept[], from: number): string[] {
+  const hasBrackets = text.slice(from, words[words.length - 1]?.start).includes('(');
+  return words.map(({ name, start }) => {
+    if (!hasBrackets || isValueWord(name)) return name;
+    const opened = text.lastIndexOf('(', start);
+    return opened >= from && opened > text.lastIndexOf(')', start) ? ASIDE + name : name;
+  });
+}
+
+class PageReader {
+  readonly passages: Passage[] = [];
+  headings: Heading[];
+  private columns: Above | undefined;
+  private isExample = false;
+
+  constructor(private readonly text: string, carried: Heading[]) {
+    this.headings = carried.map((heading) => ({ ...heading, start: -1 }));
+  }
+
+  read(block: Block, following: Block[]): void {
+    const [first] = block.lines;
+    const { start } = first;
+    const end = block.lines[block.lines.length - 1]?.end ?? first.end;
+    const words = block.lines.flatMap((line) => line.words);
+    if (block.kind === 'heading') return this.readHeading(block, following);
+
+    this.headings = closeLabels(this.headings, first);
+    this.isExample ||= EXAMPLE.test(first.text.slice(0, 24));
+    if (block.kind === 'columns') {
+      this.columns = { text: this.text.slice(start, end), start, words: words.map(({ name }) => name).filter((name) => !isValueWord(name)).join(' ') };
+    } else if (block.kind === 'prose') {
+      this.columns = undefined;
+      this.readSentences(start, end, words);
+    } else if (words.some(({ name }) => isValueWord(name))) {
+      this.readRow(/^\(?\d/.test(first.text) && first.isItem ? 'step' : 'row', start, end, words, first.hasCells);
+    }
+    const cell = block.kind === 'row' && !first.isItem ? /^[^\t]{3,40}\t[^\t]{25}/.exec(first.text) : null;
+    if (cell) this.add('cue', start, end, wordList(this.text, words.filter((word) => word.start < start + first.text.indexOf('\t')), start));
+  }
+
+  private readHeading({ lines: [line] }: Block, following: Block[]): void {
+    const heading = headingOf(line);
+    const open = openHeading(this.headings, heading);
+    this.headings = open.slice(0, -1);
+    const hasSteps = following.filter(({ lines: [next] }) => next.isItem || /\.{4} \D|\t[-–]? ?[A-Z]{2}/.test(next.text)).length > 1;
+    this.add('heading', line.start, line.end, wordList(this.text, line.words, line.start), { hasSteps });
+    this.headings = open;
+    this.isExample = open.some(({ text }) => EXAMPLE.test(text));
+    if (heading.emphasis > 1 || heading.depth) this.columns = undefined;
+  }
+
+  private readRow(kind: 'row' | 'step', start: number, end: number, words: Concept[], hasCells: boolean): void {
+    const columns = hasCells ? this.columns : undefined;
+    let list = wordList(this.text, words, start);
+    if (list.includes(valueWord('bare'))) {
+      const named = [this.text.slice(start, end), columns?.text ?? '', this.headings.at(-1)?.text ?? ''].map(unitsNamedIn);
+      const measures = [...new Set(named.find(({ length }) => length))].map(valueWord);
+      if (measures.length) list = list.flatMap((word) => (word === valueWord('bare') ? measures : word));
+    }
+    this.addValue(kind, start, end, list, columns);
+  }
+
+  private readSentences(start: number, end: number, words: Concept[]): void {
+    const paragraph = this.text.slice(start, end);
+    const ends = [...paragraph.matchAll(SENTENCE_END)].map((match) => start + match.index + match[0].length);
+    let from = start;
+    for (const to of [...ends, end]) {
+      const own = words.filter((word) => word.start >= from && word.start < to);
+      const lineStart = this.text.lastIndexOf('\n', from) + 1;
+      const lineEnd = `${this.text}\n`.indexOf('\n', to - 1);
+      if (own.some(({ name }) => isValueWord(name))) this.addValue('sentence', lineStart, lineEnd, wordList(this.text, own, from));
+      const cueEnd = from + (CUE.exec(this.text.slice(from, to))?.[0].length ?? 0);
+      if (cueEnd > from) this.add('cue', lineStart, lineEnd, wordList(this.text, own.filter((word) => word.start < cueEnd), from));
+      from = to;
+    }
+  }
+
+  /** A worked example's numbers are no limits, but a maximum that it quotes still is one. */
+  private addValue(kind: Passage['kind'], start: number, end: number, words: string[], columns?: Above): void {
+    if (this.isExample && !words.includes('maximum')) return;
+    this.add(kind, start, end, words.filter((word, at) => word !== words[at - 1]), { columns });
+  }
+
+  private add(kind: Passage['kind'], start: number, end: number, words: string[], more?: Partial<Passage>): void {
+    if (!words.length || this.headings.some(({ text }) => GLOSSARY.test(text))) return;
+    const [nearest, ...outer] = this.headings.slice(-MAX_CONTEXT_HEADINGS).reverse();
+    const heading = nearest && { text: nearest.text, start: nearest.start, words: nearest.words.join(' ') };
+    this.passages.push({ kind, start, end, words: words.join(' '), context: outer.map((one) => one.words.join(' ')), heading, ...more });
+  }
+}
+
+/** Reads a page into passages. `lines` and `tokens` are those of its text. */
+export function readPassages(text: string, lines: PageLines, tokens: Token[], carry: Carry): { page: PagePassages; carry: Carry } {
+  const bodyEnd = (lines.footer[0]?.start ?? text.length + 1) - 1;
+  const { headings, ...previous } = carry;
+  if (isContents(lines)) return { page: { ...previous, bodyEnd, passages: [] }, carry: { ...chapterOf({ ...lines, body: lines.body.slice(0, 2) }, previous), headings: [] } };
+
+  const chapter = chapterOf(lines, previous);
+  const reader = new PageReader(text, chapter.role === previous.role ? headings : []);
+  const blocks = blocksOf(readBody(lines.body, markValues(text, conceptsOf(text, tokens))));
+  blocks.forEach((block, index) => reader.read(block, block.kind === 'heading' ? blocks.slice(index + 1, index + STEP_LOOKAHEAD) : []));
+  return { page: { ...chapter, bodyEnd, passages: reader.passages }, carry: { ...chapter, headings: reader.headings } };
+}
