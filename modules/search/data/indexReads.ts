@@ -36,7 +36,7 @@ export async function readIndex(sql: Sql, manualId: string, keys: string[], pref
   };
 }
 
-const NO_PASSAGES: PagePassages = { role: 'other', isSupplement: false, bodyEnd: 0, passages: [] };
+const NO_PASSAGES: PagePassages = { role: 'other', isSupplement: false, isChart: false, bodyEnd: 0, passages: [] };
 
 /** The text of the pages `toQuote`, and the text and passages of the pages `toJudge`. */
 export async function readSearchPages(sql: Sql, manualId: string, toQuote: number[], toJudge: number[]): Promise<Map<number, SearchPage>> {

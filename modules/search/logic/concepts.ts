@@ -6,16 +6,21 @@ export type Concept = { name: string; start: number; end: number };
 
 type Phrase = { stems: string[]; names: string[] };
 
+/** Their endings change their sense: an engine that is firing is not on fire. */
+const KEPT_WHOLE = new Set(['firing', 'lighting', 'lowered', 'lowering', 'loading', 'rated', 'rating']);
+
 /**
  * Strips inflections only. A full stemmer such as Porter's would merge "alternator" with
  * "alternate" and "generator" with "general".
  */
 function strip(term: string): string {
-  if (term.length < 4 || term < 'a') return term;
+  if (term.length < 4 || term < 'a' || KEPT_WHOLE.has(term)) return term;
   const singular = term.replace(/ies$/, 'y').replace(/([^su])s$/, '$1');
   const base = singular.replace(/^(.*[aeiouy].*?)(?:ing|([^e])ed)$/, '$1$2');
   if (base.length < 3) return singular;
-  return base === singular ? base.replace(/(...)e$/, '$1') : base.replace(/([gmnpt])\1$/, '$1');
+  if (base === singular) return base.replace(/(....)e$/, '$1');
+  // "Dived" is "dive", and "stopped" is "stop".
+  return /^[^aeiou][aeiou][^aeiouwxy]$/.test(base) ? `${base}e` : base.replace(/([gmnpt])\1$/, '$1');
 }
 
 const MAX_REMEMBERED_STEMS = 20_000;

@@ -14,7 +14,7 @@ const MONTH = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*';
 const RUNNING_WORDS = new RegExp(
   [
     '\\b(?:page|seite|pagina|стр|rev|revision|issued?|edition|amendment|report|doc|document)\\b[ .:#]*(?:no\\b[ .:]*)?[\\divx]',
-    '^(?:section|chapter) ?[\\divx]+\\b|\\t(?:section|chapter) ?[\\divx]+$',
+    '^(?:section|chapter|supplement) ?[\\divx]+\\b|\\t(?:section|chapter|supplement) ?[\\divx]+\\b',
     '\\b(?:flight|operating|operator.s|owner.s|information) (?:manual|handbook)(?![.,]| [a-z])',
     '\\b(?:afm|poh|rfm|fcom|qrh|original issue|(?:faa|easa|caa|lba|dot) approved)\\b',
     `\\b${MONTH}[ ./-]+\\d{2}|\\b\\d{1,2}[./-]\\d{1,2}[./-](?:19|20)\\d\\d\\b|©`,

@@ -3,7 +3,7 @@ import { mergeHighlights } from '../snippet';
 import type { PagePassages, Passage } from '../structure/passages';
 import { tokenize } from '../tokens';
 import type { BestMatch } from '../types';
-import { doubtOf, MAX_DOUBT } from './doubt';
+import { doubtOf, isSubject, MAX_DOUBT, namesItself } from './doubt';
 import { type Candidate, placeCost } from './passageIndex';
 import type { Reading } from './readings';
 
@@ -27,7 +27,7 @@ function matchAt(page: SearchPage, place: number, readings: Reading[]): Match | 
   for (const reading of readings) {
     const doubt = doubtOf(passage, page.role, reading);
     if (doubt >= (best?.doubt ?? Infinity)) continue;
-    const cost = doubt + placeCost(passage, page.role) + (page.isSupplement ? SUPPLEMENT_COST : 0);
+    const cost = doubt + placeCost(passage, page) + (page.isSupplement ? SUPPLEMENT_COST : 0);
     best = { page, place, passage, reading, doubt, cost };
   }
   return best;
@@ -52,30 +52,40 @@ function procedureSpan({ page, passage }: Match): Span {
   return { start: passage.start, end: Math.max(passage.end, end) };
 }
 
+/** Another value of the same limit: by flap, weight or power, or the minimum beside a maximum. */
+function isVariant(match: Match, place: number, readings: Reading[]): boolean {
+  const { page, passage, reading } = match;
+  const other = page.passages[place];
+  if (!other) return false;
+  const doubt = matchAt(page, place, readings)?.doubt ?? Infinity;
+  if (doubt <= Math.min(MAX_DOUBT, match.doubt + VARIANT_MARGIN)) return true;
+  const words = other.words.split(' ');
+  if (other.kind !== passage.kind || other.heading?.start !== passage.heading?.start) return false;
+  if (!reading.values.some((value) => words.includes(value))) return false;
+  // The next sentence may qualify the value, and rows that a heading names belong together.
+  return passage.kind === 'sentence' ? other.start > passage.start : !namesItself(passage.words.split(' '), reading) && !words.some(isSubject);
+}
+
 /** A value shows with its variants on the rows around it, and the heads directly above those. */
 function valueSpan(match: Match, readings: Reading[]): Span {
   const { page, passage } = match;
   const span = { start: passage.start, end: passage.end };
-  const fits = (start: number, end: number): boolean => end - start <= CARD_CHARS;
-  const labelAt = (start: number): boolean => page.passages.some((other) => other.kind === 'heading' && other.start === start);
   let first = passage;
-  for (const step of [-1, 1]) {
-    for (let place = match.place + step; page.passages[place]; place += step) {
+  for (const step of [1, -1]) {
+    let reach = { ...span };
+    for (let place = match.place + step; ; place += step) {
       const other = page.passages[place];
-      if (other?.kind === 'cue' || other?.kind === 'heading') continue;
-      const variant = matchAt(page, place, readings);
-      if (!other || !variant || variant.doubt > Math.min(MAX_DOUBT, match.doubt + VARIANT_MARGIN)) break;
-      const between = step < 0 ? page.text.slice(other.end + 1, span.start) : page.text.slice(span.end + 1, other.start);
-      const betweenStart = (step < 0 ? other.end : span.end) + 1;
-      if (between && !(labelAt(betweenStart) && between.indexOf('\n') === between.length - 1)) break;
-      if (!fits(Math.min(span.start, other.start), Math.max(span.end, other.end))) break;
-      span.start = Math.min(span.start, other.start);
-      span.end = Math.max(span.end, other.end);
+      if (!other || other.start > reach.end + 1 || other.end < reach.start - 1) break;
+      reach = { start: Math.min(reach.start, other.start), end: Math.max(reach.end, other.end) };
+      if (other.kind === 'cue' || other.kind === 'heading') continue;
+      if (reach.end - reach.start > CARD_CHARS || !isVariant(match, place, readings)) break;
+      Object.assign(span, reach);
       if (step < 0) first = other;
     }
   }
   for (const above of [first.columns, first.heading]) {
-    if (above && above.start >= 0 && above.start + above.text.length + 1 === span.start && fits(above.start, span.end)) span.start = above.start;
+    const isDirectlyAbove = above && above.start >= 0 && above.start + above.text.length + 1 === span.start;
+    if (isDirectlyAbove && span.end - above.start <= CARD_CHARS) span.start = above.start;
   }
   return span;
 }
@@ -99,7 +109,7 @@ const numbersIn = (text: string): string[] => text.match(/\d+(?:[.,]\d+)?/g)?.ma
 
 /** Up to three cards. One after the first must say something that those before it do not. */
 export function cardsOf(matches: Match[], readings: Reading[]): BestMatch[] {
-  const sure = matches.filter(({ doubt, reading, passage, page }) => doubt + (reading.seeks === 'procedure' ? placeCost(passage, page.role) / 2 : 0) <= MAX_DOUBT);
+  const sure = matches.filter(({ doubt, reading, passage, page }) => doubt + (reading.seeks === 'procedure' ? placeCost(passage, page) / 2 : 0) <= MAX_DOUBT);
   const [best] = sure;
   const shown: { match: Match; span: Span; card: BestMatch }[] = [];
   for (const match of sure) {

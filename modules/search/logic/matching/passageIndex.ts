@@ -10,14 +10,20 @@ const ROLE_COST: Record<Reading['seeks'], Record<Role, number>> = {
   value: { limitations: 0, general: 0.8, performance: 0.8, normal: 1, emergency: 1.3, other: 1.3 },
   procedure: { emergency: 0, normal: 0.2, other: 1.4, general: 1.4, performance: 2, limitations: 2 },
 };
-const NO_STEPS_COST = 0.5;
+const OPENS_COST = { steps: 0, text: 0.5, nothing: 2.4 };
+/** A placard repeats a limit, often in short, and the limit itself is the better quote. */
+const PLACARD_COST = 0.6;
+/** A chart's captions give the conditions that it was drawn for. */
+const CHART_COST = 0.7;
 
 const seeksOf = ({ kind }: Passage): Reading['seeks'] => (kind === 'heading' || kind === 'cue' ? 'procedure' : 'value');
 
 /** What a passage's place counts against it, whatever the query. */
-export function placeCost(passage: Passage, role: Role): number {
+export function placeCost(passage: Passage, { role, isChart }: PagePassages): number {
   const seeks = seeksOf(passage);
-  return ROLE_COST[seeks][role] + (seeks === 'procedure' && !passage.hasSteps ? NO_STEPS_COST : 0);
+  if (seeks === 'procedure') return ROLE_COST[seeks][role] + OPENS_COST[passage.opens ?? 'text'];
+  const isPlacard = [passage.heading?.words, ...passage.context].some((words) => words?.includes('placard'));
+  return ROLE_COST[seeks][role] + (isPlacard ? PLACARD_COST : 0) + (isChart && role !== 'limitations' ? CHART_COST : 0);
 }
 
 // A posting packs a page, a passage's place on it, and a rough cost by which to choose candidates.
@@ -35,11 +41,11 @@ export const keysOf = (readings: Reading[]): string[] => readings.flatMap(({ see
 export const pageOfPosting = (posting: number): number => Math.floor(posting / COSTS / PASSAGES_PER_PAGE);
 export const costOfPosting = (posting: number): number => (posting % COSTS) / COSTS;
 
-export function addPassagePostings(index: PostingsByTerm, pageNo: number, { role, passages }: PagePassages): void {
-  passages.slice(0, PASSAGES_PER_PAGE).forEach((passage, place) => {
+export function addPassagePostings(index: PostingsByTerm, pageNo: number, page: PagePassages): void {
+  page.passages.slice(0, PASSAGES_PER_PAGE).forEach((passage, place) => {
     const own = passage.words.split(' ');
     const length = passage.kind === 'row' ? own.findIndex(isValueWord) : own.length;
-    const cost = Math.round(placeCost(passage, role) * 2 + length / WORDS_PER_COST);
+    const cost = Math.round(placeCost(passage, page) * 2 + length / WORDS_PER_COST);
     const seen = new Set<string>();
     const add = (word: string, wordCost: number): void => {
       const name = word.startsWith(ASIDE) || isValueWord(word) ? word.slice(1) : word;

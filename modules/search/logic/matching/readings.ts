@@ -23,6 +23,9 @@ export type Reading = {
 export const NEUTRAL = conceptSet(NEUTRAL_WORDS);
 const PROCEDURAL = conceptSet(PROCEDURE_WORDS);
 const QUANTITIES = new Map(Object.entries(MEASURES_OF).flatMap(([word, measures]) => conceptNames(word).map((name) => [name, measures])));
+const ON_THE_GROUND = conceptSet('ground start takeoff taxi');
+/** Just enough for the pilot's own words to win a tie. */
+const OTHER_NAME_DOUBT = 0.05;
 const LOOSE_NAME_DOUBT = 1.2;
 const UNSURE_INTENT_DOUBT = 1;
 
@@ -52,16 +55,17 @@ function topicReadings(names: string[], topic: Topic, asked: string[]): Reading[
   const isImplied = (name: string): boolean => !!topic.measures && QUANTITIES.has(name);
   const rest = names.filter((name) => !asked.includes(name) && isNeeded(name) && !isImplied(name));
   const stated = phrasesOf(topic.stated ?? topic.asked).map((phrase) => ({ isLoose: phrase.startsWith('~'), names: conceptNames(phrase.replace('~', '')) }));
-  const welcome = new Set([...names, ...stated.flatMap((phrase) => phrase.names), ...conceptSet(topic.with)]);
+  const welcome = [...names, ...stated.flatMap((phrase) => (phrase.isLoose ? [] : phrase.names)), ...conceptSet(topic.with)];
   const never = new Set([...conceptSet(topic.never)].filter((name) => !names.includes(name)));
+  if (!topic.measures) stated.push({ isLoose: false, names: asked.filter(isNeeded) });
   return stated.map((phrase) => ({
     seeks: topic.measures ? 'value' : 'procedure',
     required: [...new Set([...phrase.names, ...rest])],
-    welcome,
+    welcome: new Set([...welcome, ...phrase.names]),
     never,
     values: (topic.measures ?? []).map(valueWord),
     wantsMaximum: names.includes('maximum'),
-    doubt: phrase.isLoose ? LOOSE_NAME_DOUBT : 0,
+    doubt: phrase.isLoose ? LOOSE_NAME_DOUBT : phrase.names.every((name) => names.includes(name)) ? 0 : OTHER_NAME_DOUBT,
   }));
 }
 
@@ -83,8 +87,21 @@ function plainReadings(names: string[]): Reading[] {
   return [procedure, { ...value, doubt: UNSURE_INTENT_DOUBT }];
 }
 
+/** A manual seldom says "in flight" of a procedure that is only ever flown. */
+function withoutInFlight(reading: Reading): Reading[] {
+  const required = reading.required.filter((name) => name !== 'flight');
+  if (reading.seeks !== 'procedure' || required.length === reading.required.length || required.includes('start') || !required.length) return [reading];
+  const never = new Set([...reading.never, ...ON_THE_GROUND]);
+  return [reading, { ...reading, required, never, doubt: reading.doubt + LOOSE_NAME_DOUBT }];
+}
+
 export function readingsOf(query: string): Reading[] {
   const names = queryConcepts(query);
   const found = topicOf(names);
-  return found ? topicReadings(names, found.topic, found.names) : plainReadings(names);
+  const readings = found ? topicReadings(names, found.topic, found.names) : plainReadings(names);
+  const asksRule = names.includes('permitted') || names.includes('prohibited');
+  if (asksRule && !readings.some(({ values }) => values.length)) {
+    return plainReadings([...names.filter((name) => name !== 'prohibited'), 'limit']).map((reading) => ({ ...reading, values: [valueWord('rule')] }));
+  }
+  return readings.flatMap(withoutInFlight);
 }

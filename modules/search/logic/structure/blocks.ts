@@ -6,8 +6,11 @@ export type Block = { kind: 'heading' | 'columns' | 'row' | 'prose'; lines: [Rea
 
 /** In ems: a line that starts this far in stands under the row's values, not under its name. */
 const UNDER_VALUES = 3.5;
+const MAX_NAME_LINES = 4;
 const HANGING = 0.4;
 const RUNS_ON = /^(?:[a-z]{2}|\(|\.{4})/;
+/** A name and its setting, or a cell that holds a sentence. */
+const NOT_COLUMN_HEADS = /:\t|\t[:-]|\t[^\t]{24,}[a-z]\.(?:\s|$)/;
 const SYMBOL = /^v[A-Z0-9]/;
 const LEFT_OPEN = /\([^)]*$|(?:[,-]|\.{4}|\b(?:the|of|and|or|to|for|with|at|in|by|is|are|per))$/;
 
@@ -16,11 +19,13 @@ const cellCount = (line: ReadLine): number => line.text.split('\t').length;
 
 /** A name that wraps, with its value on the last line. */
 function wrapsInto(line: ReadLine, next: ReadLine | undefined, after: ReadLine | undefined): boolean {
+  if (next && /\([^)]*$/.test(line.text) && /^[^(]*\)/.test(`${next.text} ${after?.text}`)) return !line.isProse;
   if (!next || line.hasCells || line.depth || line.isProse || next.isProse || next.isItem) return false;
   if (!follows(line, next) || line.text.endsWith(':') || line.font !== next.font) return false;
   if (LEFT_OPEN.test(line.text) || runsOn(next)) return next.hasCells || !!after?.hasCells;
+  const offset = indent(line, next);
   const returns = !after || indent(line, after) < HANGING;
-  return !line.hasValue && next.hasCells && indent(line, next) > HANGING && returns;
+  return !line.hasValue && next.hasCells && offset > HANGING && offset < UNDER_VALUES && returns;
 }
 
 /** A second unit, a qualifier or another variant, set under the row. */
@@ -28,22 +33,24 @@ function continuesRow({ lines }: Block, line: ReadLine): boolean {
   const [first] = lines;
   const last = lines[lines.length - 1] ?? first;
   if (line.depth || line.top < last.bottom || line.top - last.bottom > last.size * 2.6) return false;
-  if (last.text.endsWith('....') || line.text.startsWith('....')) return true;
+  if (last.text.endsWith('....') || (!last.hasValue && / [-–]$/.test(last.text)) || line.text.startsWith('....')) return true;
   if (indent(first, line) > UNDER_VALUES && first.hasCells) return line.hasValue || (follows(last, line) && line.font === last.font);
-  return follows(last, line) && runsOn(line) && (!line.hasCells || /^(?:if|with|without|at|above|below|\()/.test(line.text));
+  return follows(last, line) && runsOn(line) && (!line.hasCells || !last.hasValue || /^(?:if|with|without|at|above|below|\()/.test(line.text));
 }
 
 function continuesProse({ lines }: Block, line: ReadLine): boolean {
   const last = lines[lines.length - 1] ?? lines[0];
-  if (line.isItem || line.depth || !follows(last, line) || /\.{4}/.test(line.text)) return false;
+  if (line.isItem || line.depth || !follows(last, line) || endsInCells({ kind: 'prose', lines })) return false;
   return line.isProse || runsOn(line) || (!line.hasCells && !/[.:!]$/.test(last.text));
 }
 
 function isColumnHeads(line: ReadLine, next: ReadLine | undefined): boolean {
   if (line.isItem || line.depth || line.isProse || !next || cellCount(line) < 2 || cellCount(next) < 2) return false;
   if (line.hasValue) return line.font > 0 && cellCount(line) > 2 && (next.font === 0 || !next.hasValue);
-  return !/:\t|\t[:-]/.test(line.text);
+  return !NOT_COLUMN_HEADS.test(line.text);
 }
+
+const endsInCells = ({ lines }: Block): boolean => lines.length <= MAX_NAME_LINES && /(?:\t|\.{4} )[-+−]?\d[^a-z]*(?:[a-z/]{1,5}\W*)?$/.test(lines[lines.length - 1]?.text ?? '');
 
 export function blocksOf(lines: ReadLine[]): Block[] {
   const blocks: Block[] = [];
@@ -65,5 +72,6 @@ export function blocksOf(lines: ReadLine[]): Block[] {
     else if (heads) blocks.push({ kind: 'heading', lines: [line] });
     else blocks.push({ kind: line.isProse ? 'prose' : 'row', lines: [line] });
   });
-  return blocks;
+  // A long name may read like a sentence until its last line brings the value.
+  return blocks.map((block) => (block.kind === 'prose' && endsInCells(block) ? { ...block, kind: 'row' } : block));
 }

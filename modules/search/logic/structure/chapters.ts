@@ -33,6 +33,13 @@ export function isContents({ header, body }: PageLines): boolean {
   return pages.length >= Math.max(MIN_CONTENTS_ENTRIES, body.length * 0.4) && rising >= pages.length * 0.8;
 }
 
+const CHART_SHARE = 0.25;
+
+/** A chart or a drawing: many of its lines are the figures on an axis, or scraps of a label. */
+export function isChart({ body }: PageLines): boolean {
+  return body.filter(({ text }) => !/[A-Za-z]{3}/.test(text)).length > body.length * CHART_SHARE + 2;
+}
+
 const roleOf = (title: string): Role | undefined => TITLES.find(([, pattern]) => pattern.test(title))?.[0];
 
 /** A chapter's title: numbered as one, or in large type at the head of the page. */
@@ -44,7 +51,7 @@ function titleAt(lines: Line[], index: number, bodySize: number): string | undef
   if (number && (/^\D/.test(number) ? isSetOff || line.font > 0 : isSetOff && index < 3)) {
     return line.text.slice(number.length) || lines[index + 1]?.text.slice(0, MAX_TITLE_CHARS);
   }
-  const isBareTitle = /^(?:(?:operating )?limitations|(?:emergency|normal) (?:procedures|checklists?)|performance|supplements?)$/i;
+  const isBareTitle = /^(?:(?:operating )?limitations|(?:abnormal and )?(?:emergency|normal|abnormal) (?:procedures|checklists?)|emergencies|performance|supplements?)$/i;
   return isSetOff && index < 3 && isBareTitle.test(line.text) ? line.text : undefined;
 }
 

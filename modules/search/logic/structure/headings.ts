@@ -20,7 +20,7 @@ const MAX_HEADING_WORDS = 12;
 const MAX_LABEL_WORDS = 6;
 const SIZE_STEP = 1.12;
 const INDENT = 0.45;
-const CALLOUT = /^\W*(?:notes?|caution|warning|important|attention|end of|continued|land (?:as soon|immediately)|intentionally|figure|fig\b)(?! (?:and |\/ ?|& )?(?:caution |warning )?(?:lights?|lamps?|messages?))/i;
+const CALLOUT = /^\W*(?:notes?|caution|warning|important|attention|end of|continued|land (?:as soon|immediately)|intentionally|figure|fig\b)(?!.{0,16}\b(?:lights|lamps|messages|annunciat)|\s(?:light|lamp))/i;
 const UNFINISHED = /[,;-]$|\b(?:the|of|and|or|to|for|with|at|in|by|is|are)$/;
 
 const isCapitals = (text: string): boolean => /[A-Z]{3}/.test(text) && !/[a-z]{2}/.test(text.replace(/\(.*/, ''));
@@ -33,6 +33,8 @@ export function isHeading(line: ReadLine, previous: ReadLine | undefined, next: 
   const { text, words, depth } = line;
   const length = text.split(/\s/).length;
   if (!words.length || length > MAX_HEADING_WORDS || CALLOUT.test(text) || text.includes('....')) return false;
+  // A label in a drawing has nothing set under it, though the PDF draws it after the body.
+  if (previous && line.top < previous.top && (!next || next.top < line.top) && !depth) return false;
   if (depth) return !line.hasCells || !line.hasValue;
   if (line.hasCells && !isCapitals(text)) return false;
   if (!/^(?:\W{1,2}|\(?\w{1,3}[.)]\s+)?[A-ZÀ-ÞА-Я]/.test(text) || UNFINISHED.test(text)) return false;
@@ -43,6 +45,7 @@ export function isHeading(line: ReadLine, previous: ReadLine | undefined, next: 
   if (line.hasValue && (!isSetOff || line.hasCells || (endsInValue && !/\b(?:below|above|between|over|under)\b/i.test(text)))) return false;
   if (line.hasCells && text.split('\t').length > 2) return false;
   if (next && /^[a-z]{2,}\s/.test(next.text) && follows(line, next) && !next.hasValue) return false;
+  if (line.isProse && !isCapitals(text) && next?.font === line.font && follows(line, next)) return false;
   if (isSetOff) return !(line.isItem && /^\d/.test(text) && previous?.isItem && follows(previous, line));
   if (line.isProse) return false;
   if (text.endsWith(':')) return true;
@@ -59,11 +62,16 @@ export function headingOf(line: ReadLine): Heading {
 
 function outranks(open: Heading, next: Heading): boolean {
   if (open.depth && next.depth) return open.depth < next.depth;
-  if (next.size > open.size * SIZE_STEP) return false;
+  if (next.size > open.size * SIZE_STEP || (next.depth && open.start < 0)) return false;
   if (open.size > next.size * SIZE_STEP) return true;
   if (open.depth || next.depth) return open.depth > 0;
   if (open.emphasis !== next.emphasis) return open.emphasis > next.emphasis;
   return open.start >= 0 && (next.left - open.left) / open.size > INDENT;
+}
+
+/** A numbered section runs on for pages. Any other heading is trusted for one page more. */
+export function carriedOver(open: Heading[]): Heading[] {
+  return open.filter(({ depth, start }) => depth || start >= 0).map((heading) => ({ ...heading, start: -1 }));
 }
 
 export function openHeading(open: Heading[], heading: Heading): Heading[] {

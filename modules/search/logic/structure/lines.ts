@@ -21,6 +21,7 @@ const SECTION_NUMBER = /^(\d{1,2}[A-Z]?(?:[.-]\d{1,2}){1,4})\.?\s+(?=[A-Z][A-Za-
 const ITEM_MARK = /^(?:\(?(?:\d{1,2}|[A-Za-z]|[ivx]{1,4})[.)]|[•▪■●◦*–-])\s+/;
 const CELL_BREAK = /\t|\.{4}|\s:\s|:\s+[-+−–]?\s?\d/;
 const MIN_PROSE_WORDS = 7;
+const LOWER_CASE_RUN = /(?: [a-z,-]+){6}/;
 const GRAMMAR = /\b(?:the|is|are|be|should|must|will|may|can|if|when|that|this|it)\b/i;
 
 function withoutMark(text: string): string {
@@ -35,7 +36,8 @@ export function readLine(line: Line, words: Concept[]): ReadLine {
   const hasUnit = words[0]?.start === line.start && isValueWord(words[0].name);
   const [firstCell = ''] = content.split(CELL_BREAK);
   const isTabular = /\.{4}|\t[-+−–: ]*\d/.test(content);
-  const isProse = !isTabular && firstCell.split(' ').length >= MIN_PROSE_WORDS && GRAMMAR.test(firstCell);
+  const length = firstCell.split(' ').length;
+  const isProse = !isTabular && length >= MIN_PROSE_WORDS && (GRAMMAR.test(firstCell) || LOWER_CASE_RUN.test(firstCell));
   return {
     ...line,
     end: line.start + line.text.length,

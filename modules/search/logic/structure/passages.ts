@@ -4,9 +4,9 @@ import { type Concept, conceptsOf } from '../concepts';
 import type { Token } from '../tokens';
 import { unitsNamedIn } from '../vocabulary/units';
 import { type Block, blocksOf } from './blocks';
-import { type Chapter, chapterOf, isContents } from './chapters';
-import { closeLabels, type Heading, headingOf, openHeading } from './headings';
-import { readBody } from './lines';
+import { type Chapter, chapterOf, isChart, isContents, type Role } from './chapters';
+import { carriedOver, closeLabels, type Heading, headingOf, openHeading } from './headings';
+import { readBody, type ReadLine } from './lines';
 import { isValueWord, markValues, valueWord } from './values';
 
 /** A stretch of whole lines that states a value or opens a procedure. Word lists are joined by spaces. */
@@ -15,22 +15,22 @@ export type Passage = {
   kind: 'heading' | 'cue' | 'row' | 'step' | 'sentence';
   start: number;
   end: number;
-  /** Its own words and values, in order. A word in brackets is marked with "(". */
+  /** Its own words and values, in order. A word in brackets or in a remark is marked with "(". */
   words: string;
   /** The words of the headings above the nearest one. */
   context: string[];
   /** The nearest heading, and the column heads over a row. */
   heading?: Above;
   columns?: Above;
-  /** For a heading: whether a checklist follows. */
-  hasSteps?: boolean;
+  /** What follows a heading. Labels in a drawing look like headings, but open nothing. */
+  opens?: 'steps' | 'text' | 'nothing';
 };
 
 /** `start` is -1 for a heading on an earlier page. */
 type Above = { text: string; start: number; words: string };
 
 /** `bodyEnd` is where the running footer starts. */
-export type PagePassages = Chapter & { bodyEnd: number; passages: Passage[] };
+export type PagePassages = Chapter & { bodyEnd: number; isChart: boolean; passages: Passage[] };
 
 /** What a page takes over from the one before. */
 export type Carry = Chapter & { headings: Heading[] };
@@ -41,13 +41,22 @@ export const ASIDE = '(';
 const MAX_CONTEXT_HEADINGS = 3;
 const STEP_LOOKAHEAD = 8;
 const GLOSSARY = /definition|abbreviation|terminology|glossary|symbols|conversion/i;
+const CHART_AXIS = /(?:\t-?\d+0){5}/;
+const REMARK = /\s[-–—]\s(?:Do not|This|The)\b/;
+/** The weights on a loading form are someone's load, not limits. */
+const LOADING_FORM = /\b(?:arm|moment)\b/i;
 const EXAMPLE = /\b(?:example|sample)\b/i;
 const SENTENCE_END = /(?<!\b(?:max|min|approx|no|fig|para|temp|gals?|imp|in|ft|[A-Za-z]))[.!?]\s+(?=[A-Z])/g;
-const CUE = /^(?:To|If|In (?:case|the event|cold|hot)|When|Should)\b[^,.]{5,70}/;
+/** "If the pressure is below 25 psi, …" states no limit. */
+const CONDITION = /^(?:\d+\.\s)?(?:If|When|With|Should|Once|After)\b.*?(?:,\s|$)/s;
+const CUE = /^(?:To|If|In (?:case|the event|cold|hot)|Should)\b[^,.]{5,70}/;
 
 function wordList(text: string, words: Concept[], from: number): string[] {
-  const hasBrackets = text.slice(from, words[words.length - 1]?.start).includes('(');
+  const written = text.slice(from, words[words.length - 1]?.start);
+  const hasBrackets = written.includes('(');
+  const remark = from + (REMARK.exec(written)?.index ?? Infinity);
   return words.map(({ name, start }) => {
+    if (start > remark && !isValueWord(name)) return ASIDE + name;
     if (!hasBrackets || isValueWord(name)) return name;
     const opened = text.lastIndexOf('(', start);
     return opened >= from && opened > text.lastIndexOf(')', start) ? ASIDE + name : name;
@@ -60,8 +69,8 @@ class PageReader {
   private columns: Above | undefined;
   private isExample = false;
 
-  constructor(private readonly text: string, carried: Heading[]) {
-    this.headings = carried.map((heading) => ({ ...heading, start: -1 }));
+  constructor(private readonly text: string, private readonly role: Role, carried: Heading[]) {
+    this.headings = carriedOver(carried);
   }
 
   read(block: Block, following: Block[]): void {
@@ -78,11 +87,23 @@ class PageReader {
     } else if (block.kind === 'prose') {
       this.columns = undefined;
       this.readSentences(start, end, words);
+      this.leadInto(block, following[0]);
     } else if (words.some(({ name }) => isValueWord(name))) {
-      this.readRow(/^\(?\d/.test(first.text) && first.isItem ? 'step' : 'row', start, end, words, first.hasCells);
+      this.readRow(this.isStep(first) ? 'step' : 'row', start, end, words, block.lines.some(({ hasCells }) => hasCells));
+    } else {
+      this.leadInto(block, following[0]);
     }
     const cell = block.kind === 'row' && !first.isItem ? /^[^\t]{3,40}\t[^\t]{25}/.exec(first.text) : null;
     if (cell) this.add('cue', start, end, wordList(this.text, words.filter((word) => word.start < start + first.text.indexOf('\t')), start));
+  }
+
+  /** Limitations are often numbered too, but those are not things to do. */
+  private isStep(line: ReadLine): boolean {
+    return line.isItem && /^\(?\d/.test(line.text) && !this.listsLimits;
+  }
+
+  get listsLimits(): boolean {
+    return this.role === 'limitations' || (this.role === 'general' && this.headings.some(({ text }) => /limitations/i.test(text)));
   }
 
   private readHeading({ lines: [line] }: Block, following: Block[]): void {
@@ -90,7 +111,10 @@ class PageReader {
     const open = openHeading(this.headings, heading);
     this.headings = open.slice(0, -1);
     const hasSteps = following.filter(({ lines: [next] }) => next.isItem || /\.{4} \D|\t[-–]? ?[A-Z]{2}/.test(next.text)).length > 1;
-    this.add('heading', line.start, line.end, wordList(this.text, line.words, line.start), { hasSteps });
+    const hasText = following.some(({ kind }) => kind === 'prose');
+    const opens = hasSteps ? 'steps' : hasText || following.length < 2 ? 'text' : 'nothing';
+    this.add('heading', line.start, line.end, wordList(this.text, line.words, line.start), { opens });
+    if (line.hasValue && line.text.includes('=')) this.addValue('row', line.start, line.end, wordList(this.text, line.words, line.start));
     this.headings = open;
     this.isExample = open.some(({ text }) => EXAMPLE.test(text));
     if (heading.emphasis > 1 || heading.depth) this.columns = undefined;
@@ -98,13 +122,27 @@ class PageReader {
 
   private readRow(kind: 'row' | 'step', start: number, end: number, words: Concept[], hasCells: boolean): void {
     const columns = hasCells ? this.columns : undefined;
+    if (columns && LOADING_FORM.test(columns.text) && !words.some(({ name }) => name === 'maximum')) return;
+    if (!columns && CHART_AXIS.test(this.text.slice(start, end))) return;
     let list = wordList(this.text, words, start);
     if (list.includes(valueWord('bare'))) {
       const named = [this.text.slice(start, end), columns?.text ?? '', this.headings.at(-1)?.text ?? ''].map(unitsNamedIn);
       const measures = [...new Set(named.find(({ length }) => length))].map(valueWord);
-      if (measures.length) list = list.flatMap((word) => (word === valueWord('bare') ? measures : word));
+      // With several units about, a number may be in any of them.
+      if (measures.length === 1 || (measures.length && named[0]?.length)) list = list.flatMap((word) => (word === valueWord('bare') ? measures : word));
     }
     this.addValue(kind, start, end, list, columns);
+  }
+
+  /** A short paragraph directly over rows names them, as a label would. */
+  private leadInto({ lines }: Block, next: Block | undefined): void {
+    const [first] = lines;
+    const last = lines[lines.length - 1] ?? first;
+    const text = this.text.slice(first.start, last.end);
+    const name = /^[^.]{3,60}?(?=\s[-–—]\s)|^[^.]{3,120}:$/.exec(text)?.[0];
+    if (!name || next?.kind !== 'row' || !next.lines.some(({ hasValue }) => hasValue)) return;
+    const words = lines.flatMap((line) => line.words).filter(({ start }) => start < first.start + name.length);
+    this.headings = openHeading(this.headings, { ...headingOf({ ...first, text, words }), emphasis: 0 });
   }
 
   private readSentences(start: number, end: number, words: Concept[]): void {
@@ -115,7 +153,9 @@ class PageReader {
       const own = words.filter((word) => word.start >= from && word.start < to);
       const lineStart = this.text.lastIndexOf('\n', from) + 1;
       const lineEnd = `${this.text}\n`.indexOf('\n', to - 1);
-      if (own.some(({ name }) => isValueWord(name))) this.addValue('sentence', lineStart, lineEnd, wordList(this.text, own, from));
+      const conditionEnd = from + (CONDITION.exec(this.text.slice(from, to))?.[0].length ?? 0);
+      const stated = own.filter((word) => word.start >= conditionEnd || !isValueWord(word.name));
+      if (stated.some(({ name }) => isValueWord(name))) this.addValue('sentence', lineStart, lineEnd, wordList(this.text, stated, from));
       const cueEnd = from + (CUE.exec(this.text.slice(from, to))?.[0].length ?? 0);
       if (cueEnd > from) this.add('cue', lineStart, lineEnd, wordList(this.text, own.filter((word) => word.start < cueEnd), from));
       from = to;
@@ -140,11 +180,11 @@ class PageReader {
 export function readPassages(text: string, lines: PageLines, tokens: Token[], carry: Carry): { page: PagePassages; carry: Carry } {
   const bodyEnd = (lines.footer[0]?.start ?? text.length + 1) - 1;
   const { headings, ...previous } = carry;
-  if (isContents(lines)) return { page: { ...previous, bodyEnd, passages: [] }, carry: { ...chapterOf({ ...lines, body: lines.body.slice(0, 2) }, previous), headings: [] } };
+  if (isContents(lines)) return { page: { ...previous, bodyEnd, isChart: false, passages: [] }, carry: { ...chapterOf({ ...lines, body: lines.body.slice(0, 2) }, previous), headings: [] } };
 
   const chapter = chapterOf(lines, previous);
-  const reader = new PageReader(text, chapter.role === previous.role ? headings : []);
+  const reader = new PageReader(text, chapter.role, chapter.role === previous.role ? headings : []);
   const blocks = blocksOf(readBody(lines.body, markValues(text, conceptsOf(text, tokens))));
-  blocks.forEach((block, index) => reader.read(block, block.kind === 'heading' ? blocks.slice(index + 1, index + STEP_LOOKAHEAD) : []));
-  return { page: { ...chapter, bodyEnd, passages: reader.passages }, carry: { ...chapter, headings: reader.headings } };
+  blocks.forEach((block, index) => reader.read(block, blocks.slice(index + 1, index + STEP_LOOKAHEAD)));
+  return { page: { ...chapter, role: reader.listsLimits ? 'limitations' : chapter.role, bodyEnd, isChart: isChart(lines), passages: reader.passages }, carry: { ...chapter, headings: reader.headings } };
 }

@@ -11,7 +11,9 @@ const GRADE = /^(?:\d{2,3}ll|ul\d\d|avga|avgas|moga|mogas|en228|ron|aki|sae|jp\d
 const RULES = new Set(['prohibited']);
 /** What stands before a number that fills a cell, follows a leader or a colon, or carries a sign. */
 const OPENS_CELL = /(?:\t|\.\.\.|[:=]|\)) ?[-+−–±~<>≤≥]? ?$|[a-z.] [+−–-] ?$|\+$/;
-const FILLS_CELL = /^(?:$|[\t\n*]| ?[-–/:(+] ?[\d(+a-z]| to | ,| [-+−–]?\d)/;
+const FILLS_CELL = /^(?:$|[\t\n*]| ?[-–/:(+] ?[\d(+a-z]| to | at | ,| [-+−–]?\d)/;
+/** "Over a 50 ft obstacle" names a distance, and is not one. */
+const OBSTACLE = /^\.?\)?(?:\s\(\d+ ?\w+\))?\s(?:obs|barrier|screen)/i;
 const REFERENCE = /(?:page|section|chapter|para(?:graph)?|figure|fig|table|see|rev|no|item|step)\.?\s$/i;
 
 function isBareValue(text: string, start: number, end: number): boolean {
@@ -36,6 +38,7 @@ export function markValues(text: string, concepts: Concept[]): Concept[] {
       const isCode = /[A-Za-z]-$/.test(text.slice(Math.max(0, start - 2), start));
       const unit = isCode ? null : unitAfter(text, end);
       unitEnd = unit?.end ?? 0;
+      if (unit && OBSTACLE.test(text.slice(unit.end, unit.end + 24))) continue;
       if (unit) words.push({ name: valueWord(unit.measure), start, end: unit.end });
       else if (end === concept.end && isBareValue(text, start, end)) words.push({ name: valueWord('bare'), start, end });
     }

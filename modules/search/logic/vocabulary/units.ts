@@ -1,10 +1,10 @@
-const PER_HOUR = '\\.? ?(?:/|per) ?(?:h|hr|hour)';
+const PER_HOUR = '\\.?\\s?(?:/|per)[\\s.]?(?:h|hr|hour)';
 const VOLUME = '(?:u\\.? ?s\\.? ?|imp\\.? ?)?(?:gal(?:lon)?s?|quarts?|qts?|lit(?:re|er)s?|ltrs?|l)|usg';
 
 /** How each kind of measure is written. The first that fits wins, so "ft/min" comes before "ft". */
 const UNIT_PATTERNS = {
-  speed: `k[ict]as|kts?|knots?|kn|m\\.?p\\.?h|km${PER_HOUR}|kph|kmh|miles per hour|[ic]as`,
-  rate: '(?:ft|feet)\\.? ?(?:/|per) ?min(?:ute)?|fpm|m ?/ ?s(?:ec)?',
+  speed: `k[ict]as|kts?|knots?|kn|m\\.?p\\.?h|km${PER_HOUR}|kph|kmh|miles\\sper\\shour|[ic]as`,
+  rate: '(?:ft|feet)\\.?\\s?(?:/|per)\\s?min(?:ute)?|fpm|m ?/ ?s(?:ec)?',
   consumption: `(?:${VOLUME}|kg|lbs?)${PER_HOUR}|gph|lph|pph`,
   rpm: 'r\\.?p\\.?m|1/min|min-1|u/min',
   temperature: '[°º˚o] ?[cf]|deg(?:rees?)?\\.? ?[cf](?:elsius|ahrenheit)?|℃|℉',
@@ -17,7 +17,8 @@ const UNIT_PATTERNS = {
   current: 'amp(?:ere)?s?|ah',
   length: 'ft|feet|foot|met(?:er|re)s?|[mck]?m|nm|miles?|inch(?:es)?|in(?=\\.|\\)|\\s*$|\\s+aft)',
   time: 'sec(?:ond)?s?|min(?:ute)?s?|h(?:ou)?rs?',
-  loadfactor: 'g',
+  loadfactor: 'g(?!\\.w)',
+  ratio: '(?::|to) ?1(?![\\d.,])',
   percent: '%|percent',
   angle: '[°º˚]|deg(?:rees?)?',
 };

@@ -6,7 +6,7 @@
  */
 export const SYNONYMS: Record<string, string> = {
   maximum: 'max, maximal, highest, upper limit, not exceed, not to exceed, not be exceeded, no more than, not more than, up to',
-  minimum: 'min, minimal, lowest, lower limit, at least, not less than',
+  minimum: 'min, minimal, lowest, lower limit, at least, not less than, with less than',
   limit: 'limitation, restriction',
   speed: 'airspeed, velocity, how fast',
   weight: 'mass, weigh, wt, how heavy',
@@ -23,13 +23,13 @@ export const SYNONYMS: Record<string, string> = {
   'maximum continuous power': 'mcp',
   continuous: 'cont, continuously',
   'manifold pressure': 'map, mp',
-  'cht temperature': 'cht, cylinder head temperature, cylinder head temp, cyl head temp, cylinder temperature, cylinder temp, head temp, head temperature',
+  'cht temperature': 'cht, cylinder head, cylinder head temperature, cylinder head temp, cyl head temp, cylinder temperature, cylinder temp, head temp, head temperature',
   'egt temperature': 'egt, exhaust gas temperature, exhaust gas temp, exhaust temperature, exhaust temp',
   'turbine temperature': 'tit, itt, mgt, tot, t4, measured gas temperature, turbine inlet temperature, turbine outlet temperature, interstage turbine temperature',
   'ambient temperature': 'oat, outside air temperature, outside temperature, outside air temp, outside temp, ambient air temperature',
   n1: 'ng, gas generator, gas producer',
   'maximum takeoff weight': 'mtow, mtom, mauw, maum, mgw, mtogw',
-  'gross weight': 'auw, all up weight, all up mass, gross mass',
+  'gross weight': 'g w, gw, togw, auw, all up weight, all up mass, gross mass',
   'maximum landing weight': 'mlw, mlm',
   'maximum zerofuel weight': 'mzfw, mzfm',
   'zerofuel weight': 'zfw',
@@ -63,12 +63,14 @@ export const SYNONYMS: Record<string, string> = {
   landing: 'ldg',
   liftoff: 'unstick',
   rotate: 'rotation',
-  glide: 'l d',
+  glide: '',
+  'glide ratio': 'l d, lift drag ratio',
   sink: 'rate of sink, sink rate, rate of descent, descent rate',
   'rate climb': 'roc, r c',
   descent: 'descend',
   ceiling: '',
-  cruise: 'cruising, enroute, en route',
+  cruise: '',
+  'cruise climb': 'enroute climb, en route climb',
   neverexceed: 'never exceed, never to exceed, never to be exceeded',
   redline: 'red radial, red mark, red limit',
   roughair: 'rough air, turbulence, turbulent air, strong turbulence, severe turbulence',
@@ -141,6 +143,8 @@ export const SYNONYMS: Record<string, string> = {
   aircraft: 'airplane, aeroplane, plane, helicopter, rotorcraft, glider, sailplane, motorglider, gyroplane',
   emergency: '',
   example: 'sample',
+  placard: '',
+  'fuel grade': 'fuel octane',
 };
 
 /** Grammar, and the wording of a question. On, off, up, down and not carry meaning, and are absent. */
@@ -152,14 +156,15 @@ export const STOP_WORDS = `a an the of for at in into to from by with and or as 
 export const NEUTRAL_WORDS = `aircraft permitted limit operating design demonstrated recommended approx approximately
   value range component indicated calibrated standard procedure check system following setting rating rated use
   fly put take go keep happen on no number total data general continued position condition type unintentional
-  best optimum safe structural nominal actual case action handle deal given obtained installed`;
+  best optimum safe structural nominal actual case action handle deal given obtained installed kias kcas ias cas kt kts knots mph km
+  lbs lb ibs pounds kg ft feet gal gallons liters litres qts psi bar limited carry back allowance see equipped only also all`;
 
 /** The parts of an aircraft and kinds of limit. One that a query does not name marks another subject. */
 export const SUBJECTS = `oil fuel coolant gearbox tailrotor rotor brake battery baggage tire hydraulic cht egt
   turbine manifold carburetor propeller gear flap airbrake door window canopy cabin cockpit seat crew pilot occupant
   ballast water empty zerofuel ramp taxi nonlifting useful payload unusable reserve stall crosswind tailwind
   headwind wind winch aerotow weaklink hook external autopilot alternator electrical vacuum governor clutch trim
-  starter wing tail storage drop difference horn pump gauge indicator neverexceed roughair maneuver ice apu
+  loadfactor distance restart loading starter wing tail storage drop difference horn pump gauge indicator neverexceed roughair maneuver ice apu
   vne vno va vfe vle vlo vs0 vs1 vx vy vr vmc vmca vmo vyse`;
 
 /** Words that pick one variant of a limit or procedure without changing its subject. */
