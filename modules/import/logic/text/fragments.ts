@@ -17,6 +17,9 @@ const RAISED_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
 const ENDS_WITH_V = /(?:^|[^A-Za-z])[Vv]$/;
 /** Between two lower-case words, or two sentences. */
 const PROSE_JOINT = /[a-z][,.;]?\t[a-z]{2}|[a-z]{3}\.\t[A-Z][a-z]/;
+const OCR_JOINT = /[A-Za-z][,.;]?\t[("]?[A-Za-z]/;
+/** OCR sizes each word to its picture, where a typesetter uses a handful of sizes. */
+const MIN_OCR_SIZES = 10;
 const SUBSCRIPT = /^[A-Za-z0-9]{1,5}\b/;
 
 function isSubscriptOf(base: Piece, piece: Piece): boolean {
@@ -45,7 +48,7 @@ export function joinSubscripts(pieces: Piece[]): Piece[] {
 }
 
 /** The piece's text with what separates it from the fragment, or null where it starts another. */
-function continuation(fragment: Piece, piece: Piece): string | null {
+function continuation(fragment: Piece, piece: Piece, proseJoint: RegExp): string | null {
   const em = Math.max(fragment.size, piece.size);
   const gap = (piece.left - fragment.right) / em;
   const rise = (fragment.y - piece.y) / em;
@@ -57,7 +60,7 @@ function continuation(fragment: Piece, piece: Piece): string | null {
   if (isSmall && rise > SCRIPT_SHIFT && gap < SCRIPT_GAP && /^\d{1,2}\)?$/.test(piece.text)) {
     return piece.text.replace(/\d/g, (digit) => RAISED_DIGITS.charAt(Number(digit)));
   }
-  const isProse = gap > CELL_GAP && PROSE_JOINT.test(`${fragment.text.slice(-4)}\t${piece.text.slice(0, 2)}`);
+  const isProse = gap > CELL_GAP && proseJoint.test(`${fragment.text.slice(-4)}\t${piece.text.slice(0, 2)}`);
   if (gap > (isProse ? PROSE_GAP : CELL_GAP)) return null;
   if (/\d$/.test(fragment.text) && /^\d/.test(piece.text)) {
     // Numbers that are far apart, or that overlap, belong to different cells.
@@ -76,13 +79,15 @@ function isStacked(above: Piece | undefined, piece: Piece): boolean {
 /** Joins pieces into fragments: unbroken stretches of one printed line. */
 export function joinFragments(pieces: Piece[]): Piece[] {
   const fragments: Piece[] = [];
+  const isOcr = new Set(pieces.map(({ size }) => Math.round(size * 20))).size >= MIN_OCR_SIZES;
+  const proseJoint = isOcr ? OCR_JOINT : PROSE_JOINT;
   let fragment: Piece | undefined;
   for (const [index, piece] of pieces.entries()) {
     if (fragment && isStacked(pieces[index - 1], piece)) {
       fragment.text += piece.text;
       continue;
     }
-    const more = fragment ? continuation(fragment, piece) : null;
+    const more = fragment ? continuation(fragment, piece, proseJoint) : null;
     if (!fragment || more === null) {
       fragment = { ...piece };
       fragments.push(fragment);

@@ -1,6 +1,7 @@
 import { conceptsOf } from '../concepts';
 import { mergeHighlights } from '../snippet';
 import type { PagePassages, Passage } from '../structure/passages';
+import { isValueWord } from '../structure/values';
 import { tokenize } from '../tokens';
 import type { BestMatch } from '../types';
 import { doubtOf, isSubject, MAX_DOUBT, namesItself } from './doubt';
@@ -61,9 +62,11 @@ function isVariant(match: Match, place: number, readings: Reading[]): boolean {
   if (doubt <= Math.min(MAX_DOUBT, match.doubt + VARIANT_MARGIN)) return true;
   const words = other.words.split(' ');
   if (other.kind !== passage.kind || other.heading?.start !== passage.heading?.start) return false;
-  if (!reading.values.some((value) => words.includes(value))) return false;
+  const own = passage.words.split(' ');
+  const values = reading.values.some((value) => own.includes(value)) ? reading.values : own.filter(isValueWord);
+  if (!values.some((value) => words.includes(value))) return false;
   // The next sentence may qualify the value, and rows that a heading names belong together.
-  return passage.kind === 'sentence' ? other.start > passage.start : !namesItself(passage.words.split(' '), reading) && !words.some(isSubject);
+  return passage.kind === 'sentence' ? other.start > passage.start : !namesItself(own, reading) && !words.some(isSubject);
 }
 
 /** A value shows with its variants on the rows around it, and the heads directly above those. */

@@ -10,7 +10,7 @@ const MAX_NAME_LINES = 4;
 const HANGING = 0.4;
 const RUNS_ON = /^(?:[a-z]{2}|\(|\.{4})/;
 /** A name and its setting, or a cell that holds a sentence. */
-const NOT_COLUMN_HEADS = /:\t|\t[:-]|\t[^\t]{24,}[a-z]\.(?:\s|$)/;
+const NOT_COLUMN_HEADS = /:\t|:$|\t[:-]|\t[^\t]{24,}[a-z]\.(?:\s|$)/;
 const SYMBOL = /^v[A-Z0-9]/;
 const LEFT_OPEN = /\([^)]*$|(?:[,-]|\.{4}|\b(?:the|of|and|or|to|for|with|at|in|by|is|are|per))$/;
 
@@ -62,7 +62,9 @@ export function blocksOf(lines: ReadLine[]): Block[] {
     isWrapping = wrapsInto(line, next, lines[index + 2]);
     const heads = !isWrapping && isHeading(line, lines[index - 1], next);
     const isSetOff = heads && (line.font !== open?.lines[0].font || !/[a-z]/.test(line.text));
-    const isColumns = isColumnHeads(line, next);
+    const previous = lines[index - 1];
+    const isInTable = open?.kind === 'row' && previous?.hasValue && previous.hasCells && previous.font === line.font && follows(previous, line);
+    const isColumns = !isInTable && isColumnHeads(line, next);
     const continues =
       (open?.kind === 'row' && (wasWrapping || continuesRow(open, line))) ||
       (open?.kind === 'prose' && !isSetOff && continuesProse(open, line)) ||

@@ -93,7 +93,7 @@ class PageReader {
     } else {
       this.leadInto(block, following[0]);
     }
-    const cell = block.kind === 'row' && !first.isItem ? /^[^\t]{3,40}\t[^\t]{25}/.exec(first.text) : null;
+    const cell = block.kind === 'row' && this.role === 'emergency' && !first.isItem ? /^[^\t]{3,40}\t[^\t]{25}/.exec(first.text) : null;
     if (cell) this.add('cue', start, end, wordList(this.text, words.filter((word) => word.start < start + first.text.indexOf('\t')), start));
   }
 

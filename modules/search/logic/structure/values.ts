@@ -11,7 +11,7 @@ const GRADE = /^(?:\d{2,3}ll|ul\d\d|avga|avgas|moga|mogas|en228|ron|aki|sae|jp\d
 const RULES = new Set(['prohibited']);
 /** What stands before a number that fills a cell, follows a leader or a colon, or carries a sign. */
 const OPENS_CELL = /(?:\t|\.\.\.|[:=]|\)) ?[-+−–±~<>≤≥]? ?$|[a-z.] [+−–-] ?$|\+$/;
-const FILLS_CELL = /^(?:$|[\t\n*]| ?[-–/:(+] ?[\d(+a-z]| to | at | ,| [-+−–]?\d)/;
+const FILLS_CELL = /^(?:$|[\t\n*]| ?[-–/:(+] ?[\d(+a-z]| to | at | ,|, \d| [-+−–]?\d)/;
 /** "Over a 50 ft obstacle" names a distance, and is not one. */
 const OBSTACLE = /^\.?\)?(?:\s\(\d+ ?\w+\))?\s(?:obs|barrier|screen)/i;
 const REFERENCE = /(?:page|section|chapter|para(?:graph)?|figure|fig|table|see|rev|no|item|step)\.?\s$/i;

@@ -12,7 +12,7 @@ const UNIT_PATTERNS = {
   weight: 'kgs?|kilograms?|lbs?|ibs|pounds?',
   force: 'dan|kp|lbf',
   capacity: VOLUME,
-  power: 'kw|[bs]?hp|horsepower',
+  power: '(?:%|percent)\\s(?:of )?(?:power|bhp|mcp)|kw|[bs]?hp|horsepower',
   voltage: 'v(?:dc|ac)?|volts?',
   current: 'amp(?:ere)?s?|ah',
   length: 'ft|feet|foot|met(?:er|re)s?|[mck]?m|nm|miles?|inch(?:es)?|in(?=\\.|\\)|\\s*$|\\s+aft)',
