@@ -34,7 +34,7 @@ async function search(sql: Sql, manualId: string, typed: string): Promise<Search
     const found = pages.get(page);
     return found ? { page, score, printed: found.printed, ...snippetOf(found.text, terms) } : [];
   });
-  const isUnfinished = unfinished && !best.length && !index.has(unfinished.prefix);
+  const isUnfinished = unfinished && !best.length && !ranked.exact;
   const completions = isUnfinished ? wordsStarting.map((word) => unfinished.before + word) : [];
   return { exact: ranked.exact, best, results, completions };
 }

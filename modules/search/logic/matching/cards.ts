@@ -1,10 +1,10 @@
 import { conceptsOf } from '../concepts';
 import { mergeHighlights } from '../snippet';
-import type { PagePassages, Passage } from '../structure/passages';
+import { opensProcedure, type PagePassages, type Passage } from '../structure/passages';
 import { isValueWord } from '../structure/values';
 import { tokenize } from '../tokens';
 import type { BestMatch } from '../types';
-import { doubtOf, isSubject, MAX_DOUBT, namesItself } from './doubt';
+import { doubtOf, isSubject } from './doubt';
 import { type Candidate, placeCost } from './passageIndex';
 import type { Reading } from './readings';
 
@@ -12,6 +12,8 @@ export type SearchPage = PagePassages & { pageNo: number; printed: string | null
 
 export type Match = { page: SearchPage; place: number; passage: Passage; reading: Reading; doubt: number; cost: number };
 
+/** A passage with more doubt than this is no Best match. Half of what its place costs counts as doubt. */
+const MAX_DOUBT = 3.1;
 const MAX_CARDS = 3;
 /** A card grows to this, about a third of a phone's screen, but a passage is never cut to fit. */
 const CARD_CHARS = 320;
@@ -65,8 +67,9 @@ function isVariant(match: Match, place: number, readings: Reading[]): boolean {
   const own = passage.words.split(' ');
   const values = reading.values.some((value) => own.includes(value)) ? reading.values : own.filter(isValueWord);
   if (!values.some((value) => words.includes(value))) return false;
+  const isNamedByHeading = reading.required.some((word) => !own.includes(word) && passage.heading?.words.split(' ').includes(word));
   // The next sentence may qualify the value, and rows that a heading names belong together.
-  return passage.kind === 'sentence' ? other.start > passage.start : !namesItself(own, reading) && !words.some(isSubject);
+  return passage.kind === 'sentence' ? other.start > passage.start : isNamedByHeading && !words.some(isSubject);
 }
 
 /** A value shows with its variants on the rows around it, and the heads directly above those. */
@@ -80,7 +83,7 @@ function valueSpan(match: Match, readings: Reading[]): Span {
       const other = page.passages[place];
       if (!other || other.start > reach.end + 1 || other.end < reach.start - 1) break;
       reach = { start: Math.min(reach.start, other.start), end: Math.max(reach.end, other.end) };
-      if (other.kind === 'cue' || other.kind === 'heading') continue;
+      if (opensProcedure(other)) continue;
       if (reach.end - reach.start > CARD_CHARS || !isVariant(match, place, readings)) break;
       Object.assign(span, reach);
       if (step < 0) first = other;
@@ -112,7 +115,7 @@ const numbersIn = (text: string): string[] => text.match(/\d+(?:[.,]\d+)?/g)?.ma
 
 /** Up to three cards. One after the first must say something that those before it do not. */
 export function cardsOf(matches: Match[], readings: Reading[]): BestMatch[] {
-  const sure = matches.filter(({ doubt, reading, passage, page }) => doubt + (reading.seeks === 'procedure' ? placeCost(passage, page) / 2 : 0) <= MAX_DOUBT);
+  const sure = matches.filter(({ doubt, passage, page }) => doubt + placeCost(passage, page) / 2 <= MAX_DOUBT);
   const [best] = sure;
   const shown: { match: Match; span: Span; card: BestMatch }[] = [];
   for (const match of sure) {

@@ -1,12 +1,9 @@
 import { conceptSet } from '../concepts';
 import type { Role } from '../structure/chapters';
-import { ASIDE, type Passage } from '../structure/passages';
+import { ASIDE, opensProcedure, type Passage } from '../structure/passages';
 import { isValueWord, valueWord } from '../structure/values';
-import { QUALIFIERS, RIVALS, SUBJECTS } from '../vocabulary/words';
+import { EVENTS, QUALIFIERS, RIVALS, SUBJECTS } from '../vocabulary/words';
 import { NEUTRAL, type Reading } from './readings';
-
-/** A passage with more doubt than this is no Best match. */
-export const MAX_DOUBT = 3;
 
 /** Where a wanted word was found, if not in the passage's own name for its value. */
 const FOUND = { inHeading: 0.3, inOuterHeading: 0.7, inUnit: 0.2, afterValue: 1.2 };
@@ -16,7 +13,7 @@ const FOUND = { inHeading: 0.3, inOuterHeading: 0.7, inUnit: 0.2, afterValue: 1.
  */
 const EXTRA = { qualifier: 0.25, condition: 0.45, modifier: 0.9, subject: 2.2 };
 /** Words in brackets, in a heading or in running text say less of what a value is. */
-const WEIGHT = { aside: 0.3, heading: 0.5, prose: 0.5 };
+const WEIGHT = { aside: 0.3, heading: 0.5, background: 0.15, prose: 0.5, title: 0.65 };
 const KIND: Record<Passage['kind'], number> = { row: 0, heading: 0, sentence: 0.5, step: 1, cue: 1.5 };
 const UNSAID_MAXIMUM = { inLimitations: 0.6, elsewhere: 1.4 };
 /** In prose, "this manoeuvre" near a speed is not the manoeuvring speed. */
@@ -28,6 +25,11 @@ const OUT_OF_PLACE = 0.9;
 const NO_UNIT = 0.8;
 
 const SUBJECT = conceptSet(SUBJECTS);
+const EVENT = conceptSet(EVENTS);
+/** No bare number stands in for these. */
+const WORDED = new Set([valueWord('grade'), valueWord('rule')]);
+/** "Gear up" after the name of a speed is its condition, not its subject. */
+const POSITIONS = conceptSet('extend retract');
 const QUALIFIER = conceptSet(QUALIFIERS);
 const RIVAL_GROUPS = RIVALS.map((group) => [...conceptSet(group)]);
 /** A value's unit says these without the word. */
@@ -38,6 +40,14 @@ export const isSubject = (word: string): boolean => SUBJECT.has(word);
 const listOf = (words = ''): string[] => (words ? words.split(' ') : []);
 const plain = (word: string): string => (word.startsWith(ASIDE) ? word.slice(1) : word);
 
+function extraCost(name: string, isModifier: boolean, { seeks }: Reading): number {
+  if (seeks === 'procedure' && EVENT.has(name)) return EXTRA.subject;
+  if (QUALIFIER.has(name)) return EXTRA.qualifier;
+  const cost = SUBJECT.has(name) ? EXTRA.subject : isModifier ? EXTRA.modifier : EXTRA.condition;
+  // A procedure's title describes a situation, and is wordier than the name of a limit.
+  return seeks === 'procedure' && !(isModifier && SUBJECT.has(name)) && name !== 'test' ? cost * WEIGHT.title : cost;
+}
+
 function extraDoubt(words: string[], reading: Reading): number {
   let doubt = 0;
   const lastWanted = words.findLastIndex((word) => reading.required.includes(word));
@@ -45,7 +55,8 @@ function extraDoubt(words: string[], reading: Reading): number {
     const name = plain(word);
     if (words.indexOf(word) < at) continue;
     if (isValueWord(name) || name.length < 2 || reading.welcome.has(name) || NEUTRAL.has(name)) continue;
-    const cost = SUBJECT.has(name) ? EXTRA.subject : QUALIFIER.has(name) ? EXTRA.qualifier : at < lastWanted ? EXTRA.modifier : EXTRA.condition;
+    const isConfiguration = at > lastWanted && POSITIONS.has(plain(words[at + 1] ?? ''));
+    const cost = isConfiguration ? EXTRA.qualifier : extraCost(name, at < lastWanted, reading);
     doubt += name === word ? cost : cost * WEIGHT.aside;
   }
   return doubt;
@@ -53,7 +64,7 @@ function extraDoubt(words: string[], reading: Reading): number {
 
 /** "Gearbox" over "Oil temperature" makes it another limit. "Fuel and oil" over it does not. */
 function subjectDoubt(heading: string[], reading: Reading): number {
-  const subjects = heading.filter(isSubject);
+  const subjects = heading.filter((word) => isSubject(word) || EVENT.has(word));
   const isList = subjects.some((word) => reading.required.includes(word)) && heading.length === subjects.length;
   return isList ? 0 : extraDoubt(subjects, reading) * WEIGHT.heading;
 }
@@ -72,7 +83,9 @@ function rowNamings(words: string[], at: number, isLater: boolean, reading: Read
   const isNamedHere = local.length < before.length && before.some(isValueWord) && reading.required.every((wanted) => local.includes(wanted));
   const namings = isNamedHere ? [{ name: local, rest: [], doubt: OUT_OF_PLACE }] : [];
   if (isLater) return namings;
-  return [...namings, before.every(isValueWord) ? { name: words, rest: [], doubt: 0 } : { name: before, rest: words.slice(at), doubt: 0 }];
+  // A row that opens with its value is named by what follows, or else by its heading alone.
+  if (before.every(isValueWord)) namings.push({ name: words, rest: [], doubt: 0 });
+  return [...namings, { name: before, rest: words.slice(at), doubt: before.length ? 0 : FOUND.inHeading }];
 }
 
 /** In prose the name may come on either side of the value, and reaches as far as the wanted words do. */
@@ -123,7 +136,8 @@ function wordDoubt(passage: Passage, name: string[], rest: string[], value: stri
 
   const isUnderOther = heading.some((word) => reading.never.has(word));
   if (isUnderOther && !heading.some((word) => reading.required.includes(word))) doubt += EXTRA.modifier;
-  if (namesItself(said, reading) && !borrowed) return doubt + subjectDoubt(heading, reading);
+  if (borrowed && !ownsWanted && !near.some((word) => reading.required.includes(word)) && !QUALIFIER.has(heading[0] ?? 'maximum')) doubt += OUT_OF_PLACE;
+  if (namesItself(said, reading) && !borrowed) return doubt + subjectDoubt(heading, reading) + extraDoubt(heading, reading) * WEIGHT.background;
 
   // A name such as "Maximum" says nothing by itself: the heading is then part of the name.
   if (isUnderOther && !namesItself(said, reading)) return Infinity;
@@ -132,7 +146,7 @@ function wordDoubt(passage: Passage, name: string[], rest: string[], value: stri
 }
 
 /** Whether the words say what they are about, as "Maximum" and "Maximum weight" do not. */
-export function namesItself(words: string[], reading: Reading): boolean {
+function namesItself(words: string[], reading: Reading): boolean {
   return words.some((word) => reading.required.includes(word) && word !== 'maximum' && word !== 'minimum' && word !== 'redline' && !IMPLIED.has(word));
 }
 
@@ -149,17 +163,17 @@ function boundDoubt(passage: Passage, words: string[], name: string[], role: Rol
 /** How doubtful it is that the passage states what the reading seeks; Infinity where it does not. */
 export function doubtOf(passage: Passage, role: Role, reading: Reading): number {
   const words = listOf(passage.words);
-  const opensProcedure = passage.kind === 'heading' || passage.kind === 'cue';
-  if (opensProcedure !== (reading.seeks === 'procedure')) return Infinity;
+  if (opensProcedure(passage) !== (reading.seeks === 'procedure')) return Infinity;
   const base = reading.doubt + KIND[passage.kind];
-  if (opensProcedure) return base + wordDoubt(passage, words, [], undefined, reading);
+  if (opensProcedure(passage)) return base + wordDoubt(passage, words, [], undefined, reading);
 
   let least = Infinity;
   let hasFitted = false;
   for (const [at, value] of words.entries()) {
     if (!isValueWord(value)) continue;
     const fits = !reading.values.length || reading.values.includes(value);
-    if (!fits && (value !== valueWord('bare') || passage.kind !== 'row')) continue;
+    const mayLackUnit = value === valueWord('bare') && passage.kind !== 'sentence' && !reading.values.some((one) => WORDED.has(one));
+    if (!fits && !mayLackUnit) continue;
     const namings = passage.kind === 'row' ? rowNamings(words, at, hasFitted, reading) : [proseNaming(passage, words, at, reading)];
     for (const { name, rest, doubt } of namings) {
       const wording = wordDoubt(passage, name, rest, value, reading);

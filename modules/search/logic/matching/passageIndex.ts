@@ -1,6 +1,6 @@
 import type { PostingsByTerm } from '../postings';
 import type { Role } from '../structure/chapters';
-import { ASIDE, type PagePassages, type Passage } from '../structure/passages';
+import { ASIDE, opensProcedure, type PagePassages, type Passage } from '../structure/passages';
 import { isValueWord } from '../structure/values';
 import { IMPLIED } from './doubt';
 import type { Reading } from './readings';
@@ -16,14 +16,15 @@ const PLACARD_COST = 0.6;
 /** A chart's captions give the conditions that it was drawn for. */
 const CHART_COST = 0.7;
 
-const seeksOf = ({ kind }: Passage): Reading['seeks'] => (kind === 'heading' || kind === 'cue' ? 'procedure' : 'value');
+const seeksOf = (passage: Passage): Reading['seeks'] => (opensProcedure(passage) ? 'procedure' : 'value');
 
 /** What a passage's place counts against it, whatever the query. */
 export function placeCost(passage: Passage, { role, isChart }: PagePassages): number {
   const seeks = seeksOf(passage);
-  if (seeks === 'procedure') return ROLE_COST[seeks][role] + OPENS_COST[passage.opens ?? 'text'];
+  const cost = ROLE_COST[seeks][role] + (isChart && role !== 'limitations' ? CHART_COST : 0);
+  if (seeks === 'procedure') return cost + OPENS_COST[passage.opens ?? 'text'];
   const isPlacard = [passage.heading?.words, ...passage.context].some((words) => words?.includes('placard'));
-  return ROLE_COST[seeks][role] + (isPlacard ? PLACARD_COST : 0) + (isChart && role !== 'limitations' ? CHART_COST : 0);
+  return cost + (isPlacard ? PLACARD_COST : 0);
 }
 
 // A posting packs a page, a passage's place on it, and a rough cost by which to choose candidates.

@@ -3,7 +3,7 @@ import { valueWord } from '../structure/values';
 import { tokenize } from '../tokens';
 import { type Topic, TOPICS } from '../vocabulary/topics';
 import { MEASURES_OF } from '../vocabulary/units';
-import { NEUTRAL_WORDS, PROCEDURE_WORDS } from '../vocabulary/words';
+import { EVENTS, NEUTRAL_WORDS, PROCEDURE_WORDS } from '../vocabulary/words';
 
 /** One way in which a manual may state what a query asks for. */
 export type Reading = {
@@ -21,9 +21,18 @@ export type Reading = {
 };
 
 export const NEUTRAL = conceptSet(NEUTRAL_WORDS);
-const PROCEDURAL = conceptSet(PROCEDURE_WORDS);
+const PROCEDURAL = conceptSet(`${EVENTS} ${PROCEDURE_WORDS}`);
 const QUANTITIES = new Map(Object.entries(MEASURES_OF).flatMap(([word, measures]) => conceptNames(word).map((name) => [name, measures])));
-const ON_THE_GROUND = conceptSet('ground start takeoff taxi');
+const VAGUE = conceptSet('speed weight pressure temperature rpm capacity distance altitude angle');
+/** A heading may be "Unlocked door" for a door open in flight, or "Oil temperature" for a high one. */
+const OFTEN_UNSAID = new Map([
+  ['flight', conceptSet('ground start takeoff taxi')],
+  ['after', conceptSet('before run roll')],
+  ['high', conceptSet('low')],
+  ['low', conceptSet('high')],
+]);
+/** One everyday word, such as "fuel", gets a card only from a passage that is called just that. */
+const ONE_WORD_DOUBT = 2;
 /** Just enough for the pilot's own words to win a tie. */
 const OTHER_NAME_DOUBT = 0.05;
 const LOOSE_NAME_DOUBT = 1.2;
@@ -76,24 +85,39 @@ function plainReadings(names: string[]): Reading[] {
   const quantity = required.findLast((name) => QUANTITIES.has(name));
   const wantsMaximum = names.includes('maximum');
   const asksLimit = wantsMaximum || names.includes('limit') || names.includes('minimum');
-  const asksProcedure = !asksLimit && names.some((name) => PROCEDURAL.has(name) || (quantity && (name === 'low' || name === 'high')));
+  const isOutOfRange = !!quantity && (names.includes('low') || names.includes('high'));
+  const asksProcedure = !asksLimit && (isOutOfRange || names.some((name) => PROCEDURAL.has(name)));
   const shared = { required, welcome: new Set(names), never: new Set<string>(), wantsMaximum };
   const values = (QUANTITIES.get(quantity ?? '') ?? []).map(valueWord);
   const value: Reading = { ...shared, seeks: 'value', values, doubt: 0 };
   const procedure: Reading = { ...shared, seeks: 'procedure', values: [], doubt: 0 };
-  if (asksProcedure) return quantity ? [procedure, { ...value, doubt: UNSURE_INTENT_DOUBT }] : [procedure];
-  // "Max" alone, or "speed" alone, names no one limit.
-  if (asksLimit || quantity) return required.length > 1 || wantsMaximum || required[0] !== 'speed' ? [value] : [];
-  return [procedure, { ...value, doubt: UNSURE_INTENT_DOUBT }];
+  if (asksProcedure) return quantity && !isOutOfRange ? [procedure, { ...value, doubt: UNSURE_INTENT_DOUBT }] : [procedure];
+  const isOneWord = required.length === 1;
+  // "Speed" or "weight" alone names no one limit.
+  if (isOneWord && !asksLimit && VAGUE.has(quantity ?? '')) return [];
+  if (asksLimit || quantity) return [value];
+  return [
+    { ...procedure, doubt: isOneWord ? ONE_WORD_DOUBT : 0 },
+    { ...value, doubt: isOneWord ? ONE_WORD_DOUBT : UNSURE_INTENT_DOUBT },
+  ];
 }
 
-/** A manual seldom says "in flight" of a procedure that is only ever flown. */
-function withoutInFlight(reading: Reading): Reading[] {
-  const required = reading.required.filter((name) => name !== 'flight');
-  if (reading.seeks !== 'procedure' || required.length === reading.required.length || required.includes('start') || !required.length) return [reading];
-  const never = new Set([...reading.never, ...ON_THE_GROUND]);
-  return [reading, { ...reading, required, never, doubt: reading.doubt + LOOSE_NAME_DOUBT }];
+/** A manual may leave a word unsaid, so long as it does not say the opposite. */
+function withUnsaidWord(reading: Reading): Reading[] {
+  if (reading.seeks !== 'procedure') return [reading];
+  const welcome = new Set([...reading.welcome, ...(reading.required.includes('ground') ? [] : ['flight'])]);
+  const looser = reading.required.flatMap((word) => {
+    const opposites = OFTEN_UNSAID.get(word);
+    const required = reading.required.filter((name) => name !== word);
+    if (!opposites || required.length < 2 || required.includes('rpm')) return [];
+    const never = new Set([...reading.never, ...opposites]);
+    return { ...reading, welcome, required, never, doubt: reading.doubt + LOOSE_NAME_DOUBT };
+  });
+  return [{ ...reading, welcome }, ...looser];
 }
+
+/** Whether the word is by itself a whole name for a limit or procedure, as "vlo" is. */
+export const namesTopic = (word: string): boolean => topicOf(conceptNames(word)) !== undefined;
 
 export function readingsOf(query: string): Reading[] {
   const names = queryConcepts(query);
@@ -103,5 +127,5 @@ export function readingsOf(query: string): Reading[] {
   if (asksRule && !readings.some(({ values }) => values.length)) {
     return plainReadings([...names.filter((name) => name !== 'prohibited'), 'limit']).map((reading) => ({ ...reading, values: [valueWord('rule')] }));
   }
-  return readings.flatMap(withoutInFlight);
+  return readings.flatMap(withUnsaidWord);
 }

@@ -11,6 +11,8 @@ const HANGING = 0.4;
 const RUNS_ON = /^(?:[a-z]{2}|\(|\.{4})/;
 /** A name and its setting, or a cell that holds a sentence. */
 const NOT_COLUMN_HEADS = /:\t|:$|\t[:-]|\t[^\t]{24,}[a-z]\.(?:\s|$)/;
+/** No row has so many worded cells before its first number. */
+const MANY_HEADS = /^(?:[^\d\t]{2,}\t){5}/;
 const SYMBOL = /^v[A-Z0-9]/;
 const LEFT_OPEN = /\([^)]*$|(?:[,-]|\.{4}|\b(?:the|of|and|or|to|for|with|at|in|by|is|are|per))$/;
 
@@ -46,6 +48,7 @@ function continuesProse({ lines }: Block, line: ReadLine): boolean {
 
 function isColumnHeads(line: ReadLine, next: ReadLine | undefined): boolean {
   if (line.isItem || line.depth || line.isProse || !next || cellCount(line) < 2 || cellCount(next) < 2) return false;
+  if (MANY_HEADS.test(line.text)) return true;
   if (line.hasValue) return line.font > 0 && cellCount(line) > 2 && (next.font === 0 || !next.hasValue);
   return !NOT_COLUMN_HEADS.test(line.text);
 }

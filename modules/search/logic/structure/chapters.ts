@@ -33,6 +33,10 @@ export function isContents({ header, body }: PageLines): boolean {
   return pages.length >= Math.max(MIN_CONTENTS_ENTRIES, body.length * 0.4) && rising >= pages.length * 0.8;
 }
 
+const FRONT_PAGE_NUMBER = /(?:^|\t|[Pp]age )(?:0 ?- ?\d+|[ivx]{1,5})(?:\t|$)/;
+
+export const isFrontMatter = ({ header, footer }: PageLines): boolean => [...header, ...footer].some(({ text }) => FRONT_PAGE_NUMBER.test(text));
+
 const CHART_SHARE = 0.25;
 
 /** A chart or a drawing: many of its lines are the figures on an axis, or scraps of a label. */

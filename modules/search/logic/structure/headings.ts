@@ -25,6 +25,8 @@ const UNFINISHED = /[,;-]$|\b(?:the|of|and|or|to|for|with|at|in|by|is|are)$/;
 
 const isCapitals = (text: string): boolean => /[A-Z]{3}/.test(text) && !/[a-z]{2}/.test(text.replace(/\(.*/, ''));
 
+const isTitleCase = (text: string): boolean => /[A-Z][a-z]+ .*[A-Z][a-z]{2}/.test(text) && !/ [a-z]{7}| [a-z]{2,} [a-z]{4}/.test(text);
+
 function emphasisOf(line: ReadLine): number {
   return (isCapitals(line.text) ? 2 : 0) + (line.font > 0 ? 2 : 0) + (line.isItem || line.text.endsWith(':') ? 1 : 0);
 }
@@ -38,7 +40,7 @@ export function isHeading(line: ReadLine, previous: ReadLine | undefined, next: 
   if (depth) return !line.hasCells || !line.hasValue;
   if (line.hasCells && !isCapitals(text)) return false;
   if (!/^(?:\W{1,2}|\(?\w{1,3}[.)]\s+)?[A-ZÀ-ÞА-Я]/.test(text) || UNFINISHED.test(text)) return false;
-  if (/[a-z]{2}[.!]$/.test(text) || /\s[-–]\s?[a-z]/.test(text) && line.font === 0) return false;
+  if (/[a-zа-я]{2}[.!]$/.test(text) || /\s[-–]\s?[a-z]/.test(text) && line.font === 0) return false;
 
   const isSetOff = line.font > 0 || isCapitals(text);
   const endsInValue = isValueWord(words[words.length - 1]?.name ?? '');
@@ -47,9 +49,12 @@ export function isHeading(line: ReadLine, previous: ReadLine | undefined, next: 
   if (next && /^[a-z]{2,}\s/.test(next.text) && follows(line, next) && !next.hasValue) return false;
   if (line.isProse && !isCapitals(text) && next?.font === line.font && follows(line, next)) return false;
   if (isSetOff) return !(line.isItem && /^\d/.test(text) && previous?.isItem && follows(previous, line));
+  if (isTitleCase(text) && next && !(previous && follows(previous, line))) return true;
   if (line.isProse) return false;
   if (text.endsWith(':')) return true;
-  if (!next || length > MAX_LABEL_WORDS) return false;
+  if (length > MAX_LABEL_WORDS) return false;
+  // A short line left alone at the foot of a page heads the next one.
+  if (!next) return !!previous && !follows(previous, line);
   // A plain line heads what follows only if that is a value, or a list that it is no part of.
   return line.isItem ? next.hasValue && !next.isItem : (next.hasValue && !next.isProse) || /^1[.)]\s/.test(next.text);
 }

@@ -19,7 +19,7 @@ export type ReadLine = Line & {
 
 const SECTION_NUMBER = /^(\d{1,2}[A-Z]?(?:[.-]\d{1,2}){1,4})\.?\s+(?=[A-Z][A-Za-z]|["“])/;
 const ITEM_MARK = /^(?:\(?(?:\d{1,2}|[A-Za-z]|[ivx]{1,4})[.)]|[•▪■●◦*–-])\s+/;
-const CELL_BREAK = /\t|\.{4}|\s:\s|:\s+[-+−–]?\s?\d/;
+const CELL_BREAK = /\t|\.{4}|\s:\s|:\s+[-+−–]?\s?\d|[a-z)] [-–]{1,2} \d/;
 const MIN_PROSE_WORDS = 7;
 const LOWER_CASE_RUN = /(?: [a-z,-]+){6}/;
 const GRAMMAR = /\b(?:the|is|are|be|should|must|will|may|can|if|when|that|this|it)\b/i;

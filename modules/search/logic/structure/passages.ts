@@ -4,7 +4,7 @@ import { type Concept, conceptsOf } from '../concepts';
 import type { Token } from '../tokens';
 import { unitsNamedIn } from '../vocabulary/units';
 import { type Block, blocksOf } from './blocks';
-import { type Chapter, chapterOf, isChart, isContents, type Role } from './chapters';
+import { type Chapter, chapterOf, isChart, isContents, isFrontMatter, type Role } from './chapters';
 import { carriedOver, closeLabels, type Heading, headingOf, openHeading } from './headings';
 import { readBody, type ReadLine } from './lines';
 import { isValueWord, markValues, valueWord } from './values';
@@ -36,6 +36,8 @@ export type PagePassages = Chapter & { bodyEnd: number; isChart: boolean; passag
 export type Carry = Chapter & { headings: Heading[] };
 
 export const FIRST_PAGE: Carry = { role: 'general', isSupplement: false, headings: [] };
+export const opensProcedure = ({ kind }: Passage): boolean => kind === 'heading' || kind === 'cue';
+
 export const ASIDE = '(';
 
 const MAX_CONTEXT_HEADINGS = 3;
@@ -49,6 +51,8 @@ const EXAMPLE = /\b(?:example|sample)\b/i;
 const SENTENCE_END = /(?<!\b(?:max|min|approx|no|fig|para|temp|gals?|imp|in|ft|[A-Za-z]))[.!?]\s+(?=[A-Z])/g;
 /** "If the pressure is below 25 psi, …" states no limit. */
 const CONDITION = /^(?:\d+\.\s)?(?:If|When|With|Should|Once|After)\b.*?(?:,\s|$)/s;
+/** A branch inside a checklist: "If the engine does not start:". */
+const BRANCH = /^\W*(?:if|when|once)\b/i;
 const CUE = /^(?:To|If|In (?:case|the event|cold|hot)|Should)\b[^,.]{5,70}/;
 
 function wordList(text: string, words: Concept[], from: number): string[] {
@@ -113,7 +117,7 @@ class PageReader {
     const hasSteps = following.filter(({ lines: [next] }) => next.isItem || /\.{4} \D|\t[-–]? ?[A-Z]{2}/.test(next.text)).length > 1;
     const hasText = following.some(({ kind }) => kind === 'prose');
     const opens = hasSteps ? 'steps' : hasText || following.length < 2 ? 'text' : 'nothing';
-    this.add('heading', line.start, line.end, wordList(this.text, line.words, line.start), { opens });
+    this.add(BRANCH.test(line.text) ? 'cue' : 'heading', line.start, line.end, wordList(this.text, line.words, line.start), { opens });
     if (line.hasValue && line.text.includes('=')) this.addValue('row', line.start, line.end, wordList(this.text, line.words, line.start));
     this.headings = open;
     this.isExample = open.some(({ text }) => EXAMPLE.test(text));
@@ -126,7 +130,7 @@ class PageReader {
     if (!columns && CHART_AXIS.test(this.text.slice(start, end))) return;
     let list = wordList(this.text, words, start);
     if (list.includes(valueWord('bare'))) {
-      const named = [this.text.slice(start, end), columns?.text ?? '', this.headings.at(-1)?.text ?? ''].map(unitsNamedIn);
+      const named = [this.text.slice(start, end), columns?.text ?? '', ...this.headings.map(({ text }) => text).reverse()].map(unitsNamedIn);
       const measures = [...new Set(named.find(({ length }) => length))].map(valueWord);
       // With several units about, a number may be in any of them.
       if (measures.length === 1 || (measures.length && named[0]?.length)) list = list.flatMap((word) => (word === valueWord('bare') ? measures : word));
@@ -141,6 +145,7 @@ class PageReader {
     const text = this.text.slice(first.start, last.end);
     const name = /^[^.]{3,60}?(?=\s[-–—]\s)|^[^.]{3,120}:$/.exec(text)?.[0];
     if (!name || next?.kind !== 'row' || !next.lines.some(({ hasValue }) => hasValue)) return;
+    if (!name.endsWith(':') && next.lines[0].left <= first.left) return;
     const words = lines.flatMap((line) => line.words).filter(({ start }) => start < first.start + name.length);
     this.headings = openHeading(this.headings, { ...headingOf({ ...first, text, words }), emphasis: 0 });
   }
@@ -186,5 +191,7 @@ export function readPassages(text: string, lines: PageLines, tokens: Token[], ca
   const reader = new PageReader(text, chapter.role, chapter.role === previous.role ? headings : []);
   const blocks = blocksOf(readBody(lines.body, markValues(text, conceptsOf(text, tokens))));
   blocks.forEach((block, index) => reader.read(block, blocks.slice(index + 1, index + STEP_LOOKAHEAD)));
-  return { page: { ...chapter, role: reader.listsLimits ? 'limitations' : chapter.role, bodyEnd, isChart: isChart(lines), passages: reader.passages }, carry: { ...chapter, headings: reader.headings } };
+  // The front matter's log of revisions names procedures, and holds none.
+  const passages = isFrontMatter(lines) ? reader.passages.filter((passage) => !opensProcedure(passage)) : reader.passages;
+  return { page: { ...chapter, role: reader.listsLimits ? 'limitations' : chapter.role, bodyEnd, isChart: isChart(lines), passages }, carry: { ...chapter, headings: reader.headings } };
 }

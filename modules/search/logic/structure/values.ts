@@ -7,40 +7,56 @@ const VALUE_SIGN = '#';
 export const valueWord = (measure: Measure): string => VALUE_SIGN + measure;
 export const isValueWord = (word: string): boolean => word.startsWith(VALUE_SIGN);
 
-const GRADE = /^(?:\d{2,3}ll|ul\d\d|avga|avgas|moga|mogas|en228|ron|aki|sae|jp\d?|api|\d+w\d*|mil)$/;
-const RULES = new Set(['prohibited']);
+const GRADE = /^(?:\d{2,3}ll|ul\d\d|avgas?|mogas?|en228|ron|aki|sae|jp\d?|jet|api|\d+w\d+|mil)$/;
+const OCTANE_PAIR = /^(?:80\/87|91\/9[68]|100\/130)\b/;
+const NUMBER_WORD = /^(?:one|two|thre|four|five|six|seven|eight|nine|ten|twelv)$/;
+const LOOK_BACK = 14;
+const LOOK_AHEAD = 24;
+
 /** What stands before a number that fills a cell, follows a leader or a colon, or carries a sign. */
-const OPENS_CELL = /(?:\t|\.\.\.|[:=]|\)) ?[-+−–±~<>≤≥]? ?$|[a-z.] [+−–-] ?$|\+$/;
-const FILLS_CELL = /^(?:$|[\t\n*]| ?[-–/:(+] ?[\d(+a-z]| to | at | ,|, \d| [-+−–]?\d)/;
+const OPENS_CELL = /(?:\t|\.\.\.|[:=)]|\bis) ?[-+−–±~<>≤≥]? ?$|[a-z.] [+−–-] ?$|\+$/;
+const REFERENCE = /\b(?:page|section|chapter|para(?:graph)?|figure|fig|table|see|rev|no|item|step)\.? $|[A-Za-z]-$/i;
+/** "Reduce the speed by 5 knots" gives a change, not a speed. */
+const CHANGE = /\b(?:by|increased?|decreased?|reduced?|add|every|each|per)\s(?:about |approx\S* )?$/i;
 /** "Over a 50 ft obstacle" names a distance, and is not one. */
 const OBSTACLE = /^\.?\)?(?:\s\(\d+ ?\w+\))?\s(?:obs|barrier|screen)/i;
-const REFERENCE = /(?:page|section|chapter|para(?:graph)?|figure|fig|table|see|rev|no|item|step)\.?\s$/i;
+/** "Best rate of climb at 10,000 ft .... 72 KIAS" states no altitude. */
+const CONDITION = /(?:\b(?:at|above|below|over|up to)|[,(@]) ?$/i;
+const LATER_CELL = /^[^\t\n]*?(?:\t|\.{4} )\W{0,3}\d/;
 
-function isBareValue(text: string, start: number, end: number): boolean {
-  const before = text.slice(Math.max(0, start - 10), start);
-  if (!FILLS_CELL.test(text.slice(end, end + 5)) || REFERENCE.test(before)) return false;
-  // With a leader or a tab lost, a value is still the last thing on its line.
-  return OPENS_CELL.test(before) || (/[a-z.] $/.test(before) && /^[\t\n]?$/.test(text.charAt(end)));
+/** The measure of the number from `start` to `end`, or null where it states nothing. */
+function measureAt(text: string, start: number, end: number): { measure: Measure | null; end: number } {
+  const before = text.slice(Math.max(0, start - LOOK_BACK), start);
+  const unit = unitAfter(text, end);
+  if (REFERENCE.test(before) && !(unit && before.endsWith('-'))) return { measure: null, end };
+  if (CHANGE.test(before)) return { measure: null, end: unit?.end ?? end };
+  if (unit) {
+    const isCondition = CONDITION.test(before) && !before.includes('\t') && LATER_CELL.test(text.slice(unit.end, unit.end + 2 * LOOK_AHEAD));
+    const isStated = !isCondition && !OBSTACLE.test(text.slice(unit.end, unit.end + LOOK_AHEAD));
+    return { measure: isStated ? unit.measure : null, end: unit.end };
+  }
+  const after = text.slice(end, end + 3);
+  // With its leader or tab lost, a value is still the last thing in its cell.
+  const isBare = OPENS_CELL.test(before) ? !/^[A-Za-z]|^-[A-Za-z]/.test(after) : /[a-z.] $/.test(before) && /^(?:$|[\t\n])/.test(after) && text.charAt(start) < ':';
+  return { measure: isBare ? 'bare' : null, end };
 }
 
 /** Turns each number into a value word, and drops its unit and the numbers that state nothing. */
 export function markValues(text: string, concepts: Concept[]): Concept[] {
   const words: Concept[] = [];
-  let unitEnd = 0;
+  let readTo = 0;
   for (const concept of concepts) {
     const { name, start } = concept;
-    if (start < unitEnd) continue;
-    if (GRADE.test(name)) words.push({ ...concept, name: valueWord('grade') }, concept);
-    else if (RULES.has(name)) words.push({ ...concept, name: valueWord('rule') });
-    else if (name >= ':') words.push(concept);
+    if (start < readTo) continue;
+    if (GRADE.test(name) || (text.charAt(concept.end) === '/' && OCTANE_PAIR.test(text.slice(start, start + 8)))) words.push({ ...concept, name: valueWord('grade') }, ...(name < ':' ? [] : [concept]));
+    else if (name === 'prohibited') words.push({ ...concept, name: valueWord('rule') });
+    else if (name >= ':' && !NUMBER_WORD.test(name)) words.push(concept);
     else {
-      const end = concept.end - (/[^\d.]*$/.exec(name)?.[0].length ?? 0);
-      const isCode = /[A-Za-z]-$/.test(text.slice(Math.max(0, start - 2), start));
-      const unit = isCode ? null : unitAfter(text, end);
-      unitEnd = unit?.end ?? 0;
-      if (unit && OBSTACLE.test(text.slice(unit.end, unit.end + 24))) continue;
-      if (unit) words.push({ name: valueWord(unit.measure), start, end: unit.end });
-      else if (end === concept.end && isBareValue(text, start, end)) words.push({ name: valueWord('bare'), start, end });
+      const suffix = name < ':' ? (/[^\d.]*$/.exec(name)?.[0] ?? '') : '';
+      const { measure, end } = measureAt(text, start, concept.end - suffix.length);
+      readTo = end;
+      if (measure) words.push({ name: valueWord(measure), start, end });
+      else if (name >= ':') words.push(concept);
     }
   }
   return words;

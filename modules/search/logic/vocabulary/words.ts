@@ -11,12 +11,16 @@ export const SYNONYMS: Record<string, string> = {
   speed: 'airspeed, velocity, how fast',
   weight: 'mass, weigh, wt, how heavy',
   temperature: 'temp',
-  pressure: '',
+  'oil pressure': 'oil p, oil press',
+  'fuel pressure': 'fuel p, fuel press',
+  'oil temperature': 'oil t',
   capacity: 'quantity, qty, volume, amount, tankage',
   altitude: 'how high',
   distance: 'how far',
   rpm: 'r p m, revs, revolutions, tachometer, tach, tacho, rotational speed',
-  'engine rpm': 'engine speed, rated speed, crankshaft speed',
+  'engine rpm': 'engine speed, crankshaft speed',
+  'rated engine rpm': 'rated speed',
+  'speed marking': 'airspeed indicator marking',
   'rotor rpm': 'rotor speed, nr, rrpm, rotor rotation speed',
   'propeller rpm': 'propeller speed, prop speed',
   power: 'horsepower, hp, bhp, shp',
@@ -60,7 +64,7 @@ export const SYNONYMS: Record<string, string> = {
   maneuver: 'manoeuvre, manoeuver, manouvre, manuever',
   aerobatic: 'acrobatic',
   takeoff: 't o, tkof',
-  landing: 'ldg',
+  landing: 'ldg, lndg',
   liftoff: 'unstick',
   rotate: 'rotation',
   glide: '',
@@ -107,7 +111,7 @@ export const SYNONYMS: Record<string, string> = {
   occupant: 'person, people, pax, passenger, pob',
   door: '',
   ice: 'icing, iced',
-  failure: 'fail, malfunction, inoperative, inop, fault, loss, lost, quit, stoppage, dead',
+  failure: 'fail, malfunction, inoperative, inop, fault, faulty, defective, loss, lost, quit, stoppage, dead',
   'engine failure': 'engine out, power loss, loss of power, loss of engine power, flameout, flame out',
   'engine failure takeoff': 'efato',
   fire: '',
@@ -137,12 +141,14 @@ export const SYNONYMS: Record<string, string> = {
   'before start': 'prestart',
   after: 'post',
   light: 'lamp, annunciator',
-  check: 'checklist, inspection, test',
+  check: 'checklist, inspection',
+  'magneto check': 'magneto test, mag test, ignition test',
+  'engine check': 'engine test',
   unintentional: 'inadvertent, accidental, unintended',
   prohibited: 'forbidden, not permitted, not approved, not allowed, not authorized, not authorised',
   permitted: 'allow, allowable, permissible, approved, authorized, authorised, admissible, certified, certificated',
   aircraft: 'airplane, aeroplane, plane, helicopter, rotorcraft, glider, sailplane, motorglider, gyroplane',
-  emergency: '',
+  emergency: 'emer, emerg',
   example: 'sample',
   placard: '',
   'fuel grade': 'fuel octane',
@@ -158,14 +164,14 @@ export const NEUTRAL_WORDS = `aircraft permitted limit operating design demonstr
   value range component indicated calibrated standard procedure check system following setting rating rated use
   fly put take go keep happen on no number total data general continued position condition type unintentional
   best optimum safe structural nominal actual case action handle deal given obtained installed kias kcas ias cas kt kts knots mph km
-  lbs lb ibs pounds kg ft feet gal gallons liters litres qts psi bar limited carry back allowance see equipped only also all`;
+  lbs lb ibs pounds kg ft feet gal gallons liters litres qts psi bar limited marking instrument carry back allowance see equipped only also all`;
 
 /** The parts of an aircraft and kinds of limit. One that a query does not name marks another subject. */
 export const SUBJECTS = `oil fuel coolant gearbox tailrotor rotor brake battery baggage tire hydraulic cht egt
   turbine manifold carburetor propeller gear flap airbrake door window canopy cabin cockpit seat crew pilot occupant
   ballast water empty zerofuel ramp taxi nonlifting useful payload unusable reserve stall crosswind tailwind
   headwind wind winch aerotow weaklink hook external autopilot alternator electrical vacuum governor clutch trim
-  loadfactor distance restart loading starter wing tail storage drop difference horn pump gauge indicator neverexceed roughair maneuver ice apu
+  test loadfactor distance restart loading starter wing tail storage drop difference horn pump gauge indicator neverexceed roughair maneuver ice apu
   vne vno va vfe vle vlo vs0 vs1 vx vy vr vmc vmca vmo vyse`;
 
 /** Words that pick one variant of a limit or procedure without changing its subject. */
@@ -196,6 +202,9 @@ export const RIVALS = [
   'glide sink',
 ];
 
-/** A query with one of these asks what to do, not how much. */
-export const PROCEDURE_WORDS = `failure fire smoke recovery restart start shutdown runup preflight goaround abort ditch
-  outlanding bailout procedure check ice rough overheat light emergency forced precautionary before after vibration`;
+/** What a procedure is about. One that a query does not name marks another procedure. */
+export const EVENTS = `failure fire smoke restart start shutdown runup preflight goaround abort ditch outlanding bailout
+  ice rough overheat precautionary vibration spin leak`;
+
+/** With the events, these show that a query asks what to do, not how much. */
+export const PROCEDURE_WORDS = 'recovery procedure check light emergency forced before after';
