@@ -1,8 +1,9 @@
 import { create } from 'zustand';
 
-/** A new object for each toast, so that the same words twice show twice. */
-export const useToast = create<{ toast: { message: string } | null }>(() => ({ toast: null }));
+type Toast = { id: number; message: string };
+
+export const useToast = create<{ toast: Toast | null }>(() => ({ toast: null }));
 
 export function showToast(message: string): void {
-  useToast.setState({ toast: { message } });
+  useToast.setState(({ toast }) => ({ toast: { id: (toast?.id ?? 0) + 1, message } }));
 }
