@@ -69,7 +69,8 @@ export async function openPdf(
     useWorkerFetch: false,
     // Text needs no glyph shapes, and drawing takes the bundled ones on every machine.
     useSystemFonts: !draws,
-    ...(draws ? {} : { isImageDecoderSupported: false }),
+    // Its default asks `navigator`, which Node lacks.
+    isImageDecoderSupported: false,
     BinaryDataFactory: class {
       fetch({ filename }: { filename: string }): Promise<Uint8Array> {
         const file = cMaps[filename] ?? drawingFiles?.[filename];

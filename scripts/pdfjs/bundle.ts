@@ -10,16 +10,18 @@ const BUILD = join(PDFJS, 'legacy/build');
 const API = '{ getDocument, PDFDataRangeTransport, PDFWorker }';
 
 /**
- * On older engines pdf.js's polyfills replace these with versions many times slower, for corners of
- * the standard that nothing here uses.
+ * - pdf.js makes a DOMMatrix as it loads. Node has none, and never draws.
+ * - Its fallback for a missing worker is a `require` of a variable, which Metro refuses unless the
+ *   name is local.
+ * - On older engines its polyfills replace three natives with versions many times slower, for
+ *   corners of the standard that nothing here uses.
  */
-const KEEP_NATIVES = {
-  before: 'var natives = [JSON.parse, JSON.stringify, Array.prototype.push];',
-  after: '[JSON.parse, JSON.stringify, Array.prototype.push] = natives;',
-};
+const NATIVES = '[JSON.parse, JSON.stringify, Array.prototype.push]';
+const BEFORE = `(function (DOMMatrix, natives, require) {`;
+const AFTER = `${NATIVES} = natives; })(globalThis.DOMMatrix || Object, ${NATIVES});`;
 
 /** A classic script that takes the same path under Node as in a WebView, and loads nothing. */
-function compile(contents: string, format: BuildOptions['format'], prelude = ''): string {
+function compile(contents: string, format: BuildOptions['format']): string {
   const { outputFiles } = buildSync({
     stdin: { contents, resolveDir: BUILD },
     bundle: true,
@@ -29,8 +31,8 @@ function compile(contents: string, format: BuildOptions['format'], prelude = '')
     target: 'safari16',
     supported: { 'dynamic-import': false },
     define: { 'import.meta.url': '""', process: 'undefined' },
-    banner: { js: prelude + KEEP_NATIVES.before },
-    footer: { js: KEEP_NATIVES.after },
+    banner: { js: BEFORE },
+    footer: { js: AFTER },
     logLevel: 'error',
   });
   return outputFiles.map(({ text }) => text).join('');
@@ -54,13 +56,7 @@ function dataModule(name: string, type: string, value: unknown): Record<string, 
 export function bundlePdfjs(): Record<string, string> {
   const worker = patchWorker(readFileSync(join(BUILD, 'pdf.worker.mjs'), 'utf8'));
   return {
-    // pdf.js makes a DOMMatrix as it loads; Node has none, and never draws. Its fallback for a
-    // missing worker is a `require` of a variable, which Metro refuses unless the name is local.
-    'api.js': compile(
-      `export ${API} from './pdf.mjs';`,
-      'cjs',
-      'var DOMMatrix = globalThis.DOMMatrix || Object, require;'
-    ),
+    'api.js': compile(`export ${API} from './pdf.mjs';`, 'cjs'),
     'api.d.ts': `export ${API} from 'pdfjs-dist';\n`,
     ...dataModule('workerScript', 'string', compile(worker, 'iife')),
     ...dataModule('cMaps', 'Record<string, string>', base64Files('cmaps', /\.bcmap$/)),

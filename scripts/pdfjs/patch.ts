@@ -1,4 +1,4 @@
-/** Our two changes to pdf.js's worker, each of one line. */
+/** Our changes to pdf.js's worker, each of one line. */
 const CHANGES = [
   {
     // Stock pdf.js loads every image even for text, which for a scan is the whole file.
@@ -12,9 +12,16 @@ const CHANGES = [
     line: 'if (glyphName.length >= 3 && glyphName.length <= 4) {',
     becomes: 'if (glyphName.length >= 3 && glyphName.length <= 5) {',
   },
+  {
+    // Stock pdf.js ends the document at a lost page, without a word. Where every sibling is a page
+    // too, a blank one takes its place.
+    line: '        obj = kidObj;\n      }',
+    becomes:
+      '        obj = kidObj;\n      } if (!(obj instanceof Dict) && currentNode.get("Count") === kids.length) obj = Dict.empty;',
+  },
 ];
 
-/** Throws when a new pdf.js has changed either line, so that an upgrade cannot drop the patch. */
+/** Throws when a new pdf.js has changed one of the lines, so that an upgrade cannot drop the patch. */
 export function patchWorker(source: string): string {
   return CHANGES.reduce((patched, { line, becomes }) => {
     const parts = patched.split(line);

@@ -13,6 +13,7 @@ import { checkSize } from '../logic/fileChecks';
 import { TEXT_VERSION } from '../logic/text/pageText';
 import { manualTitle } from '../logic/titles';
 import type { Edges, Watch } from './edges';
+import { fileNameOf } from './storage';
 import { superviseExtraction } from './supervise';
 
 /** The index version of a manual whose index is being made again. */
@@ -120,7 +121,7 @@ export async function importManual(
   picked: PickedFile,
   watch: Watch
 ): Promise<Outcome> {
-  const fileName = `${id}.pdf`;
+  const fileName = fileNameOf(id);
   let isListed = false;
   const onProgress: Watch['onProgress'] = (done, total) => {
     isListed = true;

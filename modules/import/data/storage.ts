@@ -1,5 +1,4 @@
 import { listManuals, updateManual } from '@/modules/library/data/manuals';
-import type { Manual } from '@/schemas/manual.schema';
 
 import type { ImportErrorCode } from '../logic/errors';
 import type { Edges } from './edges';
@@ -10,16 +9,18 @@ const DELETING: ImportErrorCode = 'deleting';
 const INTERRUPTED: ImportErrorCode = 'interrupted';
 const GIVE_SPACE_BACK = 'PRAGMA incremental_vacuum';
 
+/** The picked file's own name never reaches the file system. */
+export function fileNameOf(id: string): string {
+  return `${id}.pdf`;
+}
+
 /**
  * The file goes before the rows, because on a full disk SQLite needs its space for a journal. The
  * mark that comes first lets the next launch finish the job after a kill.
  */
-export async function removeManual(
-  { database, files }: Stores,
-  { id, fileName }: Pick<Manual, 'id' | 'fileName'>
-): Promise<void> {
+export async function removeManual({ database, files }: Stores, id: string): Promise<void> {
   await updateManual(database, id, { status: 'failed', errorCode: DELETING });
-  await files.remove(fileName);
+  await files.remove(fileNameOf(id));
   await database.run('DELETE FROM manuals WHERE id = ?', [id]);
   await database.exec(GIVE_SPACE_BACK);
 }
@@ -37,7 +38,11 @@ export async function recoverStorage(stores: Stores): Promise<void> {
     sweepOrphans,
     ...manuals
       .filter(({ errorCode }) => errorCode === DELETING)
-      .map((manual) => () => removeManual(stores, manual)),
+      .map(
+        ({ id }) =>
+          () =>
+            removeManual(stores, id)
+      ),
     ...manuals
       .filter(({ status }) => status === 'importing')
       .map(

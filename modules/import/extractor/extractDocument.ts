@@ -32,8 +32,9 @@ async function checkEnds({ size, read }: ByteSource): Promise<void> {
 
 async function accept(document: PDFDocumentProxy, job: ExtractionJob): Promise<Accepted> {
   const pageCount = document.numPages;
-  if (pageCount < 1) throw new ImportError('damaged');
   if (pageCount > MAX_PAGES) throw new ImportError('tooManyPages');
+  // When a branch of the page tree is lost, pdf.js counts only up to it and this page rejects.
+  await document.getPage(pageCount);
   const metadata = await document.getMetadata().catch(() => null);
   const info: { IsCollectionPresent?: boolean } = metadata?.info ?? {};
   if (info.IsCollectionPresent) throw new ImportError('portfolio');

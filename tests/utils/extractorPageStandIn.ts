@@ -1,0 +1,32 @@
+/** The DOM component, which Jest cannot render, as the same extraction under Node. */
+import type { DOMProps } from 'expo/dom';
+import { useEffect, useEffectEvent } from 'react';
+
+import { startNodeWorker } from '@/lib/pdf/nodeWorker';
+import { openPdf } from '@/lib/pdf/openPdf';
+import { type Bridge, extractOverBridge } from '@/modules/import/extractor/bridge';
+
+type Props = Bridge & { dom?: DOMProps };
+
+/** `beforePages` holds a run between accepting the file and saving its pages, or kills its WebView. */
+export const webView = { beforePages: jest.fn((_dom?: DOMProps): unknown => undefined) };
+
+export default function ExtractorPageStandIn(props: Props): null {
+  const extract = useEffectEvent((signal: AbortSignal) => {
+    const onPages: Bridge['onPages'] = async (pages) => {
+      await webView.beforePages(props.dom);
+      return props.onPages(pages);
+    };
+    return extractOverBridge(
+      { ...props, onPages },
+      (source) => openPdf(source, { startWorker: startNodeWorker, signal }),
+      signal
+    );
+  });
+  useEffect(() => {
+    const run = new AbortController();
+    void extract(run.signal);
+    return () => run.abort();
+  }, []);
+  return null;
+}
