@@ -32,14 +32,3 @@ export const askReplySchema = z.object({ answer: z.string(), citedPages: z.array
 
 export type SentPage = z.infer<typeof sentPageSchema>;
 export type AskReply = z.infer<typeof askReplySchema>;
-
-export type AskEntry = AskReply & {
-  id: string;
-  manualId: string;
-  question: string;
-  sentPages: number[];
-  status: 'pending' | 'answered' | 'failed' | 'offline';
-  /** Why a `failed` entry failed. */
-  errorCode: string | null;
-  createdAt: string;
-};

@@ -7,7 +7,7 @@ CREATE TABLE askEntries (
   citedPages TEXT NOT NULL,
   sentPages TEXT NOT NULL,
   status TEXT NOT NULL CHECK (status IN ('pending', 'answered', 'failed', 'offline')),
-  errorCode TEXT,
+  failure TEXT,
   createdAt TEXT NOT NULL
 );
 CREATE INDEX askEntriesByManual ON askEntries (manualId, createdAt);
