@@ -7,6 +7,7 @@ export const MAX_QUERY_CHARS = 200;
 
 /** A manual "looks scanned" when more than this share of its pages has no text. */
 export const SCANNED_SHARE = 0.8;
+export const SCANNED_MESSAGE = 'This manual looks scanned; search and Ask may miss content.';
 export const RESUME_DELAY_MS = 500;
 
 export const MIN_SPEECH_RATE = 0.5;

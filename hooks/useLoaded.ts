@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 
-type Loaded<Value> = { value?: Value; failed?: boolean; reload: () => void };
+export type Loaded<Value> = { value?: Value; failed?: boolean; reload: () => void };
 
 /**
  * Runs a read whenever it changes, and gives its latest answer. The previous answer stays until

@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 
 type ReaderState = {
+  manualId: string | null;
   /** The page on screen. */
   page: number;
   /** Grows whenever the app, and not a swipe, chooses the page, so that the page view follows. */
@@ -10,8 +11,9 @@ type ReaderState = {
 };
 
 type ReaderActions = {
-  openAt: (page: number) => void;
-  /** The page view reports where the pilot has swiped to. */
+  open: (manualId: string, page: number) => void;
+  close: () => void;
+  /** The page view reports a swipe or, where it is more than a page away, a link in the PDF. */
   arriveAt: (page: number) => void;
   /** Turns the page as reading on does: the page buttons and Read Aloud. */
   turnTo: (page: number) => void;
@@ -20,13 +22,15 @@ type ReaderActions = {
   returnFromJump: () => void;
 };
 
-const initial: ReaderState = { page: 1, moves: 0, jumpedFrom: null };
+const initial: ReaderState = { manualId: null, page: 1, moves: 0, jumpedFrom: null };
 
 /** The place in the open manual. */
 export const useReader = create<ReaderState & ReaderActions>((set, get) => ({
   ...initial,
-  openAt: (page) => set({ ...initial, page }),
-  arriveAt: (page) => set({ page }),
+  open: (manualId, page) => set({ ...initial, manualId, page }),
+  close: () => set({ manualId: null }),
+  arriveAt: (page) =>
+    set(Math.abs(page - get().page) > 1 ? { page, jumpedFrom: get().page } : { page }),
   turnTo: (page) => {
     if (page !== get().page) set({ page, moves: get().moves + 1 });
   },

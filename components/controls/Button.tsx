@@ -9,7 +9,7 @@ import { brand, iconSize, radius, space, TOUCH_TARGET, usePalette } from '@/lib/
 type Props = {
   label: string;
   onPress: () => void;
-  kind?: 'primary' | 'secondary' | 'quiet' | 'paid' | 'danger' | 'onGradient';
+  kind?: 'primary' | 'secondary' | 'quiet' | 'paid' | 'paidHint' | 'danger' | 'onGradient';
   icon?: LucideIcon;
   disabled?: boolean;
   /** Shows a spinner, and takes no press. */
@@ -33,6 +33,7 @@ export default function Button({
     secondary: palette.tints.info,
     quiet: { fill: 'transparent', text: palette.action },
     paid: { fill: palette.paid, text: palette.onAction },
+    paidHint: palette.tints.paid,
     danger: palette.tints.danger,
     onGradient: { fill: brand.onGradient, text: brand.gradient[0] },
   }[kind];

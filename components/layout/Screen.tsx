@@ -11,14 +11,29 @@ type Props = HeaderProps & {
   scroll?: boolean;
   /** Stays at the foot of the screen, above the keyboard. */
   footer?: ReactNode;
+  /** The colour behind the content and the home bar. */
+  ground?: string;
+  /** Keeps its size when a sheet above it opens the keyboard. */
+  hasNoFields?: boolean;
   children: ReactNode;
 };
 
-export default function Screen({ scroll, footer, children, ...header }: Props): ReactElement {
-  const { ground } = usePalette();
+export default function Screen({
+  scroll,
+  footer,
+  ground,
+  hasNoFields,
+  children,
+  ...header
+}: Props): ReactElement {
+  const palette = usePalette();
   return (
     // Android draws edge to edge, so it no longer resizes the window for the keyboard either.
-    <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: ground }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={!hasNoFields}
+      style={[styles.fill, { backgroundColor: ground ?? palette.ground }]}
+    >
       <Header {...header} />
       <SafeAreaView edges={['left', 'right', 'bottom']} style={styles.fill}>
         {scroll ? (

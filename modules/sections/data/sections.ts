@@ -10,7 +10,11 @@ export async function listSections(sql: Sql, manualId: string): Promise<Section[
 }
 
 /** Called once, when a manual is accepted: the pilot may rename or delete these entries later. */
-export async function saveOutline(sql: Sql, manualId: string, outline: OutlineEntry[]): Promise<void> {
+export async function saveOutline(
+  sql: Sql,
+  manualId: string,
+  outline: OutlineEntry[]
+): Promise<void> {
   await sql.run(
     `INSERT INTO sections (id, manualId, title, pageNo, level, source, "order")
      SELECT ? || ':' || key, ?, value ->> 'title', value ->> 'pageNo', value ->> 'level', 'outline', key

@@ -1,0 +1,2 @@
+export { default as AppError } from './ui/AppError';
+export { default as AppShell } from './ui/AppShell';

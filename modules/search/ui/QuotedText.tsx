@@ -1,0 +1,39 @@
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import { Text as NativeText, StyleSheet } from 'react-native';
+
+import Text from '@/components/layout/Text';
+import { usePalette } from '@/lib/theme';
+
+import type { Quote } from '../logic/types';
+
+type Props = ComponentProps<typeof Text> & { quote: Pick<Quote, 'text' | 'highlights'> };
+
+/** Wider than a word space, so that two cells never read as one number. */
+const CELL_GAP = '\u2003';
+
+export default function QuotedText({ quote, ...rest }: Props): ReactElement {
+  const { highlight, text: ink } = usePalette();
+  const text = quote.text.replaceAll('\t', CELL_GAP);
+  const marked = [styles.match, { backgroundColor: highlight.fill, color: highlight.text }];
+  const parts: ReactNode[] = [];
+  let shown = 0;
+  for (const [start, end] of quote.highlights) {
+    parts.push(
+      text.slice(shown, start),
+      <NativeText key={start} style={marked} testID="search-highlight">
+        {text.slice(start, end)}
+      </NativeText>
+    );
+    shown = end;
+  }
+  return (
+    <Text color={ink} {...rest}>
+      {parts}
+      {text.slice(shown)}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  match: { fontWeight: '600' },
+});

@@ -1,0 +1,1 @@
+export { default as SectionsScreen } from './ui/SectionsScreen';
