@@ -31,7 +31,7 @@ function place(number: string): { series: string; count: number } {
 
 /**
  * A number in the margin counts only if a neighbouring page continues it, which no date or revision
- * does. It outranks the PDF's label, and a label that merely repeats the PDF page says nothing.
+ * does. It outranks the PDF's label unless it merely repeats the PDF page; such a label says nothing.
  */
 export function printedNumbers(pages: NumberClues[]): Map<number, string> {
   const places = new Map(pages.map(({ pageNo, inMargins }) => [pageNo, inMargins.map(place)]));
@@ -42,8 +42,10 @@ export function printedNumbers(pages: NumberClues[]): Map<number, string> {
       return NEIGHBOURS.some((step) => places.get(pageNo + step)?.some((other) => other.series === series && other.count === count + step));
     });
     const [only, ...others] = new Set(confirmed);
-    if (only && !others.length) printed.set(pageNo, only);
-    else if (label && label !== String(pageNo) && LABEL.test(label)) printed.set(pageNo, label);
+    const inMargin = others.length ? undefined : only;
+    const labelled = label && LABEL.test(label) ? label : undefined;
+    const number = [inMargin, labelled].find((one) => one && one !== String(pageNo)) ?? inMargin;
+    if (number) printed.set(pageNo, number);
   }
   return printed;
 }

@@ -121,7 +121,7 @@ export function cardsOf(matches: Match[], readings: Reading[]): BestMatch[] {
   for (const match of sure) {
     const { page, passage, reading } = match;
     if (!best || shown.length === MAX_CARDS) break;
-    const allowance = page.isSupplement && !best.page.isSupplement ? SUPPLEMENT_COST + RUNNER_UP_MARGIN : RUNNER_UP_MARGIN;
+    const allowance = page.isSupplement && !best.page.isSupplement ? SUPPLEMENT_COST + VARIANT_MARGIN : page === best.page && reading.seeks === 'value' ? VARIANT_MARGIN : RUNNER_UP_MARGIN;
     if (match.cost > best.cost + allowance || reading.seeks !== best.reading.seeks) continue;
     if (shown.some(({ card, span }) => card.page === page.pageNo && passage.start < span.end && passage.end > span.start)) continue;
     const known = shown.flatMap(({ card }) => numbersIn(card.text));

@@ -6,7 +6,7 @@ import { EVENTS, QUALIFIERS, RIVALS, SUBJECTS } from '../vocabulary/words';
 import { NEUTRAL, type Reading } from './readings';
 
 /** Where a wanted word was found, if not in the passage's own name for its value. */
-const FOUND = { inHeading: 0.3, inOuterHeading: 0.7, inUnit: 0.2, afterValue: 1.2 };
+const FOUND = { inHeading: 0.3, inOuterHeading: 0.7, inUnit: 0.2, afterValue: 1.4 };
 /**
  * A word in the passage's name that the query does not explain. One before the wanted words may
  * change their meaning ("restart altitude"); one after them is mostly a condition ("at idle").
@@ -109,8 +109,8 @@ function proseNaming(passage: Passage, words: string[], at: number, reading: Rea
 function wordDoubt(passage: Passage, name: string[], rest: string[], value: string | undefined, reading: Reading): number {
   const own = name.map(plain);
   const heading = listOf(passage.heading?.words);
-  const near = [...heading, ...listOf(passage.columns?.words)];
-  const outer = passage.context.map(listOf);
+  const near = [...heading.map(plain), ...listOf(passage.columns?.words)];
+  const outer = passage.context.map((words) => listOf(words).map(plain));
   const said = name.filter((word) => !word.startsWith(ASIDE));
   if (said.some((word) => reading.never.has(word))) return Infinity;
 
@@ -153,7 +153,7 @@ function namesItself(words: string[], reading: Reading): boolean {
 function boundDoubt(passage: Passage, words: string[], name: string[], role: Role, reading: Reading): number {
   if (!reading.wantsMaximum) return 0;
   const says = (list: string[], word: string): boolean => list.some((one) => plain(one) === word);
-  if (says(name, 'maximum') || (says(name, 'gross') && !says(name, 'minimum'))) return 0;
+  if (says(name, 'maximum') || ((says(name, 'gross') || says(name, 'rated')) && !says(name, 'minimum'))) return 0;
   if (says(words, 'maximum') || says(words, 'redline')) return FOUND.inHeading;
   if (says(name, 'minimum') || says(name, 'idle')) return Infinity;
   if (says(listOf(passage.heading?.words), 'maximum') || says(listOf(passage.columns?.words), 'maximum')) return FOUND.inHeading;
@@ -177,7 +177,7 @@ export function doubtOf(passage: Passage, role: Role, reading: Reading): number 
     const namings = passage.kind === 'row' ? rowNamings(words, at, hasFitted, reading) : [proseNaming(passage, words, at, reading)];
     for (const { name, rest, doubt } of namings) {
       const wording = wordDoubt(passage, name, rest, value, reading);
-      if (wording < least) least = Math.min(least, wording + doubt + boundDoubt(passage, words, name, role, reading) + (fits ? 0 : NO_UNIT));
+      if (wording < least) least = Math.min(least, wording + doubt + boundDoubt(passage, words, name, role, reading) + (fits ? 0 : NO_UNIT * (name.some((word) => reading.welcome.has(word)) ? 1 : 2)));
     }
     hasFitted ||= fits;
   }

@@ -7,7 +7,7 @@ import type { Reading } from './readings';
 
 /** Where the authority on a limit, or on a procedure, is least and most likely to stand. */
 const ROLE_COST: Record<Reading['seeks'], Record<Role, number>> = {
-  value: { limitations: 0, general: 0.8, performance: 0.8, normal: 1, emergency: 1.3, other: 1.3 },
+  value: { limitations: 0, general: 0.8, performance: 0.8, normal: 1, emergency: 1.5, other: 1.3 },
   procedure: { emergency: 0, normal: 0.2, other: 1.4, general: 1.4, performance: 2, limitations: 2 },
 };
 const OPENS_COST = { steps: 0, text: 0.5, nothing: 2.4 };
@@ -15,6 +15,7 @@ const OPENS_COST = { steps: 0, text: 0.5, nothing: 2.4 };
 const PLACARD_COST = 0.6;
 /** A chart's captions give the conditions that it was drawn for. */
 const CHART_COST = 0.7;
+const CAPTION_COST = 0.3;
 
 const seeksOf = (passage: Passage): Reading['seeks'] => (opensProcedure(passage) ? 'procedure' : 'value');
 
@@ -24,7 +25,8 @@ export function placeCost(passage: Passage, { role, isChart }: PagePassages): nu
   const cost = ROLE_COST[seeks][role] + (isChart && role !== 'limitations' ? CHART_COST : 0);
   if (seeks === 'procedure') return cost + OPENS_COST[passage.opens ?? 'text'];
   const isPlacard = [passage.heading?.words, ...passage.context].some((words) => words?.includes('placard'));
-  return cost + (isPlacard ? PLACARD_COST : 0);
+  const isCaption = passage.hasCells === false && role !== 'limitations';
+  return cost + (isPlacard ? PLACARD_COST : 0) + (isCaption ? CAPTION_COST : 0);
 }
 
 // A posting packs a page, a passage's place on it, and a rough cost by which to choose candidates.

@@ -59,10 +59,9 @@ export function isHeading(line: ReadLine, previous: ReadLine | undefined, next: 
   return line.isItem ? next.hasValue && !next.isItem : (next.hasValue && !next.isProse) || /^1[.)]\s/.test(next.text);
 }
 
-export function headingOf(line: ReadLine): Heading {
+export function headingOf(line: ReadLine, words: string[]): Heading {
   const { text, start, left, size, depth } = line;
-  const words = line.words.map(({ name }) => name).filter((name) => !isValueWord(name));
-  return { text, words, start, left, size, depth, emphasis: emphasisOf(line) };
+  return { text, words: words.filter((name) => !isValueWord(name)), start, left, size, depth, emphasis: emphasisOf(line) };
 }
 
 function outranks(open: Heading, next: Heading): boolean {

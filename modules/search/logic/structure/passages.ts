@@ -22,6 +22,8 @@ export type Passage = {
   /** The nearest heading, and the column heads over a row. */
   heading?: Above;
   columns?: Above;
+  /** Whether a row is set out as a name and a value. */
+  hasCells?: boolean;
   /** What follows a heading. Labels in a drawing look like headings, but open nothing. */
   opens?: 'steps' | 'text' | 'nothing';
 };
@@ -111,14 +113,15 @@ class PageReader {
   }
 
   private readHeading({ lines: [line] }: Block, following: Block[]): void {
-    const heading = headingOf(line);
+    const words = wordList(this.text, line.words, line.start);
+    const heading = headingOf(line, words);
     const open = openHeading(this.headings, heading);
     this.headings = open.slice(0, -1);
     const hasSteps = following.filter(({ lines: [next] }) => next.isItem || /\.{4} \D|\t[-–]? ?[A-Z]{2}/.test(next.text)).length > 1;
     const hasText = following.some(({ kind }) => kind === 'prose');
     const opens = hasSteps ? 'steps' : hasText || following.length < 2 ? 'text' : 'nothing';
-    this.add(BRANCH.test(line.text) ? 'cue' : 'heading', line.start, line.end, wordList(this.text, line.words, line.start), { opens });
-    if (line.hasValue && line.text.includes('=')) this.addValue('row', line.start, line.end, wordList(this.text, line.words, line.start));
+    this.add(BRANCH.test(line.text) ? 'cue' : 'heading', line.start, line.end, words, { opens });
+    if (line.hasValue && line.text.includes('=')) this.addValue('row', line.start, line.end, words);
     this.headings = open;
     this.isExample = open.some(({ text }) => EXAMPLE.test(text));
     if (heading.emphasis > 1 || heading.depth) this.columns = undefined;
@@ -135,7 +138,7 @@ class PageReader {
       // With several units about, a number may be in any of them.
       if (measures.length === 1 || (measures.length && named[0]?.length)) list = list.flatMap((word) => (word === valueWord('bare') ? measures : word));
     }
-    this.addValue(kind, start, end, list, columns);
+    this.addValue(kind, start, end, list, { columns, hasCells });
   }
 
   /** A short paragraph directly over rows names them, as a label would. */
@@ -147,7 +150,7 @@ class PageReader {
     if (!name || next?.kind !== 'row' || !next.lines.some(({ hasValue }) => hasValue)) return;
     if (!name.endsWith(':') && next.lines[0].left <= first.left) return;
     const words = lines.flatMap((line) => line.words).filter(({ start }) => start < first.start + name.length);
-    this.headings = openHeading(this.headings, { ...headingOf({ ...first, text, words }), emphasis: 0 });
+    this.headings = openHeading(this.headings, { ...headingOf({ ...first, text }, wordList(this.text, words, first.start)), emphasis: 0 });
   }
 
   private readSentences(start: number, end: number, words: Concept[]): void {
@@ -168,9 +171,9 @@ class PageReader {
   }
 
   /** A worked example's numbers are no limits, but a maximum that it quotes still is one. */
-  private addValue(kind: Passage['kind'], start: number, end: number, words: string[], columns?: Above): void {
+  private addValue(kind: Passage['kind'], start: number, end: number, words: string[], more?: Partial<Passage>): void {
     if (this.isExample && !words.includes('maximum')) return;
-    this.add(kind, start, end, words.filter((word, at) => word !== words[at - 1]), { columns });
+    this.add(kind, start, end, words.filter((word, at) => word !== words[at - 1]), more);
   }
 
   private add(kind: Passage['kind'], start: number, end: number, words: string[], more?: Partial<Passage>): void {
