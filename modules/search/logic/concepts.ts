@@ -18,9 +18,10 @@ function strip(term: string): string {
   const singular = term.replace(/ies$/, 'y').replace(/([^su])s$/, '$1');
   const base = singular.replace(/^(.*[aeiouy].*?)(?:ing|([^e])ed)$/, '$1$2');
   if (base.length < 3) return singular;
-  if (base === singular) return base.replace(/(....)e$/, '$1');
-  // "Dived" is "dive", and "stopped" is "stop".
-  return /^[^aeiou][aeiou][^aeiouwxy]$/.test(base) ? `${base}e` : base.replace(/([gmnpt])\1$/, '$1');
+  // A final e goes, but for a word such as "dive" or "rate", which "dived" and "rates" come back to.
+  const bare = base === singular ? base.replace(/(...)e$/, '$1') : base;
+  if (bare !== singular && /^[^aeiou][aeiou][^aeiouwxy]$/.test(bare)) return `${bare}e`;
+  return base === singular ? bare : base.replace(/([gmnpt])\1$/, '$1');
 }
 
 const MAX_REMEMBERED_STEMS = 20_000;

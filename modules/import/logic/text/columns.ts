@@ -26,8 +26,10 @@ function splitByBaseline(row: Row): Row[] {
 /** The earlier line that a lone value stands at the end of. */
 function nameOf(row: Row, earlier: Row[]): Row | undefined {
   if (!VALUE.test(row[0].text)) return undefined;
+  // In a chart, a one-word label may be level with a figure on the axis.
+  const name = /[A-Za-z°%]/.test(row[0].text) ? /[A-Za-z]{3}/ : /[A-Za-z]{3}.*(?: [A-Za-z(]|[.:]$)/;
   return earlier.find(
-    (other) => isLevel(other[0], row[0]) && /[A-Za-z]{3}/.test(other[0].text) && other.every(({ right }) => right < row[0].left)
+    (other) => isLevel(other[0], row[0]) && name.test(other[0].text) && other.every(({ right }) => right < row[0].left)
   );
 }
 

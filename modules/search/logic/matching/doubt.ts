@@ -15,7 +15,7 @@ const EXTRA = { qualifier: 0.25, condition: 0.45, modifier: 0.9, subject: 2.2 };
 /** Words in brackets, in a heading or in running text say less of what a value is. */
 const WEIGHT = { aside: 0.3, heading: 0.5, background: 0.15, prose: 0.5, title: 0.65 };
 const KIND: Record<Passage['kind'], number> = { row: 0, heading: 0, sentence: 0.5, step: 1, cue: 1.5 };
-const UNSAID_MAXIMUM = { inLimitations: 0.6, elsewhere: 1.4 };
+const UNSAID_MAXIMUM = { inLimitations: 0.6, inOwnRow: 1.4, elsewhere: 2.4 };
 /** In prose, "this manoeuvre" near a speed is not the manoeuvring speed. */
 const UNSAID_QUANTITY = 1.8;
 /** A name this short, such as "Red line", leaves it to the remark to say what the value is. */
@@ -90,6 +90,8 @@ function rowNamings(words: string[], at: number, isLater: boolean, reading: Read
 
 /** In prose the name may come on either side of the value, and reaches as far as the wanted words do. */
 function proseNaming(passage: Passage, words: string[], at: number, reading: Reading): Naming {
+  // "Maximum" and "speed" could be said of anything, so the whole sentence must bear them out.
+  if (!namesItself(reading.required, reading)) return { name: words, rest: [], doubt: 0 };
   const names = words.map(plain);
   const places = reading.required
     .map((wanted) => {
@@ -98,7 +100,8 @@ function proseNaming(passage: Passage, words: string[], at: number, reading: Rea
     })
     .filter((place) => place >= 0);
   // The word before the first wanted one may be what the sentence is really about.
-  const from = passage.kind === 'step' ? 0 : Math.max(0, Math.min(at - 1, ...places) - 1);
+  const first = Math.min(at - 1, ...places);
+  const from = passage.kind === 'step' ? words.slice(0, Math.max(first, 0)).findLastIndex(isValueWord) + 1 : Math.max(0, first - 1);
   const name = words.slice(from, Math.max(at + 1, ...places) + 1);
   // A value of the same kind that comes between them has the better claim to the name.
   const isClaimed = words.slice(Math.max(...places), at).includes(words[at] ?? '');
@@ -123,7 +126,7 @@ function wordDoubt(passage: Passage, name: string[], rest: string[], value: stri
       doubt += FOUND.inUnit;
       continue;
     }
-    if (hasRival(wanted, said, reading)) return Infinity;
+    if (hasRival(wanted, said, reading) || (!value && wanted === 'check')) return Infinity;
     borrowed += 1;
     const source = outer.find((words) => words.includes(wanted));
     if (near.includes(wanted)) doubt += FOUND.inHeading;
@@ -157,7 +160,9 @@ function boundDoubt(passage: Passage, words: string[], name: string[], role: Rol
   if (says(words, 'maximum') || says(words, 'redline')) return FOUND.inHeading;
   if (says(name, 'minimum') || says(name, 'idle')) return Infinity;
   if (says(listOf(passage.heading?.words), 'maximum') || says(listOf(passage.columns?.words), 'maximum')) return FOUND.inHeading;
-  return role === 'limitations' ? UNSAID_MAXIMUM.inLimitations : UNSAID_MAXIMUM.elsewhere;
+  if (role === 'limitations') return UNSAID_MAXIMUM.inLimitations;
+  const isOwnRow = passage.kind === 'row' && reading.required.every((wanted) => says(name, wanted) || IMPLIED.has(wanted));
+  return isOwnRow ? UNSAID_MAXIMUM.inOwnRow : UNSAID_MAXIMUM.elsewhere;
 }
 
 /** How doubtful it is that the passage states what the reading seeks; Infinity where it does not. */
@@ -176,6 +181,8 @@ export function doubtOf(passage: Passage, role: Role, reading: Reading): number 
     if (!fits && !mayLackUnit) continue;
     const namings = passage.kind === 'row' ? rowNamings(words, at, hasFitted, reading) : [proseNaming(passage, words, at, reading)];
     for (const { name, rest, doubt } of namings) {
+      // With no unit to go by, a row that names another quantity is taken at its word.
+      if (!fits && name.some((word) => IMPLIED.has(word) && !reading.welcome.has(word) && !reading.values.includes(`#${word}`)) && !namesItself(name.slice(-1), reading) && !name.some((word) => /^v/.test(word))) continue;
       const wording = wordDoubt(passage, name, rest, value, reading);
       if (wording < least) least = Math.min(least, wording + doubt + boundDoubt(passage, words, name, role, reading) + (fits ? 0 : NO_UNIT * (name.some((word) => reading.welcome.has(word)) ? 1 : 2)));
     }

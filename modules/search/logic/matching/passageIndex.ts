@@ -25,7 +25,7 @@ export function placeCost(passage: Passage, { role, isChart }: PagePassages): nu
   const cost = ROLE_COST[seeks][role] + (isChart && role !== 'limitations' ? CHART_COST : 0);
   if (seeks === 'procedure') return cost + OPENS_COST[passage.opens ?? 'text'];
   const isPlacard = [passage.heading?.words, ...passage.context].some((words) => words?.includes('placard'));
-  const isCaption = passage.hasCells === false && role !== 'limitations';
+  const isCaption = passage.isTabular === false && role !== 'limitations';
   return cost + (isPlacard ? PLACARD_COST : 0) + (isCaption ? CAPTION_COST : 0);
 }
 

@@ -3,7 +3,7 @@ import { valueWord } from '../structure/values';
 import { tokenize } from '../tokens';
 import { type Topic, TOPICS } from '../vocabulary/topics';
 import { MEASURES_OF } from '../vocabulary/units';
-import { EVENTS, NEUTRAL_WORDS, PROCEDURE_WORDS } from '../vocabulary/words';
+import { EVENTS, NEUTRAL_WORDS, PROCEDURE_WORDS, QUALIFIERS, SUBJECTS } from '../vocabulary/words';
 
 /** One way in which a manual may state what a query asks for. */
 export type Reading = {
@@ -23,6 +23,7 @@ export type Reading = {
 export const NEUTRAL = conceptSet(NEUTRAL_WORDS);
 const PROCEDURAL = conceptSet(`${EVENTS} ${PROCEDURE_WORDS}`);
 const QUANTITIES = new Map(Object.entries(MEASURES_OF).flatMap(([word, measures]) => conceptNames(word).map((name) => [name, measures])));
+const PARTS = conceptSet(`${SUBJECTS} ${QUALIFIERS}`);
 const VAGUE = conceptSet('speed weight pressure temperature rpm capacity distance altitude angle');
 /** A heading may be "Unlocked door" for a door open in flight, or "Oil temperature" for a high one. */
 const OFTEN_UNSAID = new Map([
@@ -73,7 +74,7 @@ function topicReadings(names: string[], topic: Topic, asked: string[]): Reading[
     welcome: new Set([...welcome, ...phrase.names]),
     never,
     values: (topic.measures ?? []).map(valueWord),
-    wantsMaximum: names.includes('maximum'),
+    wantsMaximum: names.includes('maximum') && !(phrase.isLoose && asked.includes('maximum')),
     doubt: phrase.isLoose ? LOOSE_NAME_DOUBT : phrase.names.every((name) => names.includes(name)) ? 0 : OTHER_NAME_DOUBT,
   }));
 }
@@ -96,10 +97,9 @@ function plainReadings(names: string[]): Reading[] {
   // "Speed" or "weight" alone names no one limit.
   if (isOneWord && !asksLimit && VAGUE.has(quantity ?? '')) return [];
   if (asksLimit || quantity) return [value];
-  return [
-    { ...procedure, doubt: isOneWord ? ONE_WORD_DOUBT : 0 },
-    { ...value, doubt: isOneWord ? ONE_WORD_DOUBT : UNSURE_INTENT_DOUBT },
-  ];
+  if (!isOneWord) return [procedure, { ...value, doubt: UNSURE_INTENT_DOUBT }];
+  const exactly = { doubt: ONE_WORD_DOUBT, never: new Set([...VAGUE, 'emergency']) };
+  return [{ ...procedure, ...exactly }, ...(required.some((name) => PARTS.has(name)) ? [] : [{ ...value, ...exactly }])];
 }
 
 /** A manual may leave a word unsaid, so long as it does not say the opposite. */

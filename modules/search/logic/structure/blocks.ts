@@ -36,7 +36,7 @@ function continuesRow({ lines }: Block, line: ReadLine): boolean {
   const last = lines[lines.length - 1] ?? first;
   if (line.depth || line.top < last.bottom || line.top - last.bottom > last.size * 2.6) return false;
   if (last.text.endsWith('....') || (!last.hasValue && / [-–]$/.test(last.text)) || line.text.startsWith('....')) return true;
-  if (indent(first, line) > UNDER_VALUES && first.hasCells) return line.hasValue || (follows(last, line) && line.font === last.font);
+  if (indent(first, line) > UNDER_VALUES && first.hasCells) return (line.hasValue && !line.isProse) || (follows(last, line) && line.font === last.font);
   return follows(last, line) && runsOn(line) && (!line.hasCells || !last.hasValue || /^(?:if|with|without|at|above|below|\()/.test(line.text));
 }
 
@@ -64,7 +64,7 @@ export function blocksOf(lines: ReadLine[]): Block[] {
     const wasWrapping = isWrapping;
     isWrapping = wrapsInto(line, next, lines[index + 2]);
     const heads = !isWrapping && isHeading(line, lines[index - 1], next);
-    const isSetOff = heads && (line.font !== open?.lines[0].font || !/[a-z]/.test(line.text));
+    const isSetOff = heads && (line.font !== open?.lines[0].font || line.size > open.lines[0].size + 1 || !/[a-z]/.test(line.text));
     const previous = lines[index - 1];
     const isInTable = open?.kind === 'row' && previous?.hasValue && previous.hasCells && previous.font === line.font && follows(previous, line);
     const isColumns = !isInTable && isColumnHeads(line, next);

@@ -1,5 +1,7 @@
 import type { Line, PageLines } from '@/modules/import/logic/text/layout';
 
+import { largeTypeFrom } from './lines';
+
 export type Role = 'limitations' | 'emergency' | 'normal' | 'performance' | 'general' | 'other';
 
 export type Chapter = { role: Role; isSupplement: boolean };
@@ -16,10 +18,10 @@ const TITLES: [Role, RegExp][] = [
 const CHAPTER_NUMBER = /^(?:(?:section|chapter|part) ?[\divx]{1,4}[A-Z]?\b|\d{1,2}\.?0?\s)[\s.:–-]*/i;
 const SUPPLEMENT = /\bsupplements?\b/i;
 const MAX_TITLE_CHARS = 48;
-const LARGE_TYPE = 1.15;
 
 const CONTENTS_TITLE = /^(?:table of )?contents\b|^(?:alphabetical )?index$|list of effective|(?:log|record) of revisions/i;
 const CONTENTS_ENTRY = /[A-Za-z)].*(?:\.{4}|\t)\s*(?:\d{1,2}[A-Z]? ?[-–.] ?)?(\d{1,3})$/;
+const CHAPTER_PAGE = /\.{4} (\d[A-Z]?) ?- ?\d{1,2}$/;
 const MIN_CONTENTS_ENTRIES = 4;
 
 /** Dot leaders also carry limits, so a contents page is known by page numbers that keep rising. */
@@ -29,8 +31,10 @@ export function isContents({ header, body }: PageLines): boolean {
     return page ? [Number(page)] : [];
   });
   if (pages.length && [...header, ...body.slice(0, 4)].some(({ text }) => CONTENTS_TITLE.test(text))) return true;
+  const chapters = new Set(body.flatMap(({ text }) => CHAPTER_PAGE.exec(text)?.[1] ?? []));
+  const isOneChapter = chapters.size === 1 && body.filter(({ text }) => CHAPTER_PAGE.test(text)).length > 2;
   const rising = pages.filter((page, index) => page >= (pages[index - 1] ?? 0)).length;
-  return pages.length >= Math.max(MIN_CONTENTS_ENTRIES, body.length * 0.4) && rising >= pages.length * 0.8;
+  return (isOneChapter || pages.length >= Math.max(MIN_CONTENTS_ENTRIES, body.length * 0.4)) && rising >= pages.length * 0.8;
 }
 
 const FRONT_PAGE_NUMBER = /(?:^|\t|[Pp]age )(?:0 ?- ?\d+|[ivx]{1,5})(?:\t|$)/;
@@ -47,11 +51,11 @@ export function isChart({ body }: PageLines): boolean {
 const roleOf = (title: string): Role | undefined => TITLES.find(([, pattern]) => pattern.test(title))?.[0];
 
 /** A chapter's title: numbered as one, or in large type at the head of the page. */
-function titleAt(lines: Line[], index: number, bodySize: number): string | undefined {
+function titleAt(lines: Line[], index: number, largeSize: number): string | undefined {
   const line = lines[index];
   if (!line || line.text.length > MAX_TITLE_CHARS + 12 || /[a-z]\.$|\.{4}/.test(line.text)) return undefined;
   const number = CHAPTER_NUMBER.exec(line.text)?.[0];
-  const isSetOff = line.size > bodySize * LARGE_TYPE || !/[a-z]/.test(line.text);
+  const isSetOff = line.size > largeSize || !/[a-z]/.test(line.text);
   if (number && (/^\D/.test(number) ? isSetOff || line.font > 0 : isSetOff && index < 3)) {
     return line.text.slice(number.length) || lines[index + 1]?.text.slice(0, MAX_TITLE_CHARS);
   }
@@ -61,8 +65,8 @@ function titleAt(lines: Line[], index: number, bodySize: number): string | undef
 
 /** The chapter that a page is in: by its running header, by a title on it, or else the last page's. */
 export function chapterOf({ header, body, footer }: PageLines, previous: Chapter): Chapter {
-  const bodySize = body.map(({ size }) => size).sort((a, b) => a - b)[body.length >> 1] ?? 0;
-  const titles = body.flatMap((_, index) => titleAt(body, index, bodySize) ?? []);
+  const largeSize = largeTypeFrom(body);
+  const titles = body.flatMap((_, index) => titleAt(body, index, largeSize) ?? []);
   const running = header.map(({ text }) => text).join(' ');
   // A page that lists several chapters opens none of them, unless it is a supplement's short run.
   const title = titles.length <= 2 || previous.isSupplement ? titles.find(roleOf) : undefined;

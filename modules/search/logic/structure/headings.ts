@@ -28,7 +28,7 @@ const isCapitals = (text: string): boolean => /[A-Z]{3}/.test(text) && !/[a-z]{2
 const isTitleCase = (text: string): boolean => /[A-Z][a-z]+ .*[A-Z][a-z]{2}/.test(text) && !/ [a-z]{7}| [a-z]{2,} [a-z]{4}/.test(text);
 
 function emphasisOf(line: ReadLine): number {
-  return (isCapitals(line.text) ? 2 : 0) + (line.font > 0 ? 2 : 0) + (line.isItem || line.text.endsWith(':') ? 1 : 0);
+  return (isCapitals(line.text) ? 2 : 0) + (line.isSetOff ? 2 : 0) + (line.isItem || line.text.endsWith(':') ? 1 : 0);
 }
 
 export function isHeading(line: ReadLine, previous: ReadLine | undefined, next: ReadLine | undefined): boolean {
@@ -39,10 +39,10 @@ export function isHeading(line: ReadLine, previous: ReadLine | undefined, next: 
   if (previous && line.top < previous.top && (!next || next.top < line.top) && !depth) return false;
   if (depth) return !line.hasCells || !line.hasValue;
   if (line.hasCells && !isCapitals(text)) return false;
-  if (!/^(?:\W{1,2}|\(?\w{1,3}[.)]\s+)?[A-ZÀ-ÞА-Я]/.test(text) || UNFINISHED.test(text)) return false;
+  if (!/^(?:\W{1,2}|\(?\w{1,3}[.)]\s+|\d[\w.-]*\s+(?=[A-Z]{4}))?[A-ZÀ-ÞА-Я]/.test(text) || UNFINISHED.test(text)) return false;
   if (/[a-zа-я]{2}[.!]$/.test(text) || /\s[-–]\s?[a-z]/.test(text) && line.font === 0) return false;
 
-  const isSetOff = line.font > 0 || isCapitals(text);
+  const isSetOff = line.isSetOff || isCapitals(text);
   const endsInValue = isValueWord(words[words.length - 1]?.name ?? '');
   if (line.hasValue && (!isSetOff || line.hasCells || (endsInValue && !/\b(?:below|above|between|over|under)\b/i.test(text)))) return false;
   if (line.hasCells && text.split('\t').length > 2) return false;
@@ -66,6 +66,8 @@ export function headingOf(line: ReadLine, words: string[]): Heading {
 
 function outranks(open: Heading, next: Heading): boolean {
   if (open.depth && next.depth) return open.depth < next.depth;
+  // OCR's sizes are too rough to put a lead-in, or a heading left from the last page, over a title.
+  if (!open.depth && (next.depth || isCapitals(next.text)) && (open.text.endsWith(':') || (open.start < 0 && !isCapitals(open.text)))) return false;
   if (next.size > open.size * SIZE_STEP || (next.depth && open.start < 0)) return false;
   if (open.size > next.size * SIZE_STEP) return true;
   if (open.depth || next.depth) return open.depth > 0;

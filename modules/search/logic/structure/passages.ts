@@ -23,7 +23,7 @@ export type Passage = {
   heading?: Above;
   columns?: Above;
   /** Whether a row is set out as a name and a value. */
-  hasCells?: boolean;
+  isTabular?: boolean;
   /** What follows a heading. Labels in a drawing look like headings, but open nothing. */
   opens?: 'steps' | 'text' | 'nothing';
 };
@@ -49,6 +49,9 @@ const CHART_AXIS = /(?:\t-?\d+0){5}/;
 const REMARK = /\s[-–—]\s(?:Do not|This|The)\b/;
 /** The weights on a loading form are someone's load, not limits. */
 const LOADING_FORM = /\b(?:arm|moment)\b/i;
+const VALUE_CELL = /(?:\t|\.{4}|[:=–-] )\W{0,4}\d/;
+/** A title may name two situations, each of two words or more. */
+const SECOND_TITLE = /(?<=\w \w+) (?:\/|or) (?=\w+ \w)/i;
 const EXAMPLE = /\b(?:example|sample)\b/i;
 const SENTENCE_END = /(?<!\b(?:max|min|approx|no|fig|para|temp|gals?|imp|in|ft|[A-Za-z]))[.!?]\s+(?=[A-Z])/g;
 /** "If the pressure is below 25 psi, …" states no limit. */
@@ -121,6 +124,11 @@ class PageReader {
     const hasText = following.some(({ kind }) => kind === 'prose');
     const opens = hasSteps ? 'steps' : hasText || following.length < 2 ? 'text' : 'nothing';
     this.add(BRANCH.test(line.text) ? 'cue' : 'heading', line.start, line.end, words, { opens });
+    const second = line.start + line.text.search(SECOND_TITLE);
+    for (const isFirst of second < line.start ? [] : [true, false]) {
+      const part = line.words.filter(({ start }) => start < second === isFirst);
+      this.add('heading', line.start, line.end, wordList(this.text, part, line.start), { opens });
+    }
     if (line.hasValue && line.text.includes('=')) this.addValue('row', line.start, line.end, words);
     this.headings = open;
     this.isExample = open.some(({ text }) => EXAMPLE.test(text));
@@ -130,7 +138,7 @@ class PageReader {
   private readRow(kind: 'row' | 'step', start: number, end: number, words: Concept[], hasCells: boolean): void {
     const columns = hasCells ? this.columns : undefined;
     if (columns && LOADING_FORM.test(columns.text) && !words.some(({ name }) => name === 'maximum')) return;
-    if (!columns && CHART_AXIS.test(this.text.slice(start, end))) return;
+    if (!columns && (CHART_AXIS.test(this.text.slice(start, end)) || words.every(({ name }) => name === valueWord('bare')))) return;
     let list = wordList(this.text, words, start);
     if (list.includes(valueWord('bare'))) {
       const named = [this.text.slice(start, end), columns?.text ?? '', ...this.headings.map(({ text }) => text).reverse()].map(unitsNamedIn);
@@ -138,7 +146,7 @@ class PageReader {
       // With several units about, a number may be in any of them.
       if (measures.length === 1 || (measures.length && named[0]?.length)) list = list.flatMap((word) => (word === valueWord('bare') ? measures : word));
     }
-    this.addValue(kind, start, end, list, { columns, hasCells });
+    this.addValue(kind, start, end, list, { columns, isTabular: VALUE_CELL.test(this.text.slice(start, end)) });
   }
 
   /** A short paragraph directly over rows names them, as a label would. */

@@ -22,6 +22,10 @@ const CHANGE = /\b(?:by|increased?|decreased?|reduced?|add|every|each|per)\s(?:a
 const OBSTACLE = /^\.?\)?(?:\s\(\d+ ?\w+\))?\s(?:obs|barrier|screen)/i;
 /** "Best rate of climb at 10,000 ft .... 72 KIAS" states no altitude. */
 const CONDITION = /(?:\b(?:at|above|below|over|up to)|[,(@]) ?$/i;
+/** In "90 - 110 °C" the second number speaks for both. */
+const RANGE_END = /^ ?(?:[-–/x]|to) ?[-+−]?\d[\d.,]*/;
+/** "1.3 VS0" is a rule of thumb, not a value. */
+const FACTOR = /^ ?(?:x )?[Vv][Ss]/;
 const LATER_CELL = /^[^\t\n]*?(?:\t|\.{4} )\W{0,3}\d/;
 
 /** The measure of the number from `start` to `end`, or null where it states nothing. */
@@ -35,7 +39,9 @@ function measureAt(text: string, start: number, end: number): { measure: Measure
     const isStated = !isCondition && !OBSTACLE.test(text.slice(unit.end, unit.end + LOOK_AHEAD));
     return { measure: isStated ? unit.measure : null, end: unit.end };
   }
-  const after = text.slice(end, end + 3);
+  const after = text.slice(end, end + LOOK_AHEAD);
+  const rangeEnd = RANGE_END.exec(after)?.[0].length;
+  if (FACTOR.test(after) || (rangeEnd && unitAfter(text, end + rangeEnd))) return { measure: null, end };
   // With its leader or tab lost, a value is still the last thing in its cell.
   const isBare = OPENS_CELL.test(before) ? !/^[A-Za-z]|^-[A-Za-z]/.test(after) : /[a-z.] $/.test(before) && /^(?:$|[\t\n])/.test(after) && text.charAt(start) < ':';
   return { measure: isBare ? 'bare' : null, end };

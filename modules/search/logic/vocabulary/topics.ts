@@ -23,7 +23,7 @@ const length: Measure[] = ['length'];
 
 export const TOPICS: Topic[] = [
   // Speeds
-  { asked: 'vne, never exceed, redline speed, redline', stated: 'vne, never exceed, ~redline speed', measures: speed, with: 'redline maximum' },
+  { asked: 'vne, never exceed, redline speed, redline', stated: 'vne, never exceed, maximum glide dive, ~redline speed', measures: speed, with: 'redline maximum' },
   { asked: 'maximum speed', stated: 'vne, never exceed, vmo, ~maximum speed', measures: speed, never: 'cruise flap gear' },
   { asked: 'vno, structural cruise, top green', stated: 'vno, maximum structural cruise, ~normal operating limit speed', measures: speed, with: 'vc' },
   { asked: 'va, vo, maneuver speed', measures: speed, with: 'maximum' },
@@ -33,12 +33,13 @@ export const TOPICS: Topic[] = [
   { asked: 'gear speed', stated: 'vle, vlo, maximum gear speed', measures: speed, never: 'stall' },
   { asked: 'vs, stall speed', stated: 'stall speed, vs, vs0, vs1', measures: speed, never: 'warning horn', with: 'flap gear vs vs0 vs1 configuration cg bank angle wing' },
   { asked: 'vs0, dirty stall, stall flap extend, stall landing configuration', stated: 'vs0, stall flap extend, stall landing, ~stall flap', measures: speed, never: 'retract vs1', with: 'stall flap gear configuration' },
-  { asked: 'vs1, stall flap retract', stated: 'vs1, stall flap retract, ~stall cruise', measures: speed, never: 'vs0', with: 'stall flap gear configuration vs' },
+  { asked: 'vs1, stall flap retract', stated: 'vs1, stall flap retract, ~stall cruise, ~stall up', measures: speed, never: 'vs0', with: 'stall flap gear configuration vs' },
   { asked: 'vx, angle climb', stated: 'vx, best angle climb, steepest climb', measures: speed, with: 'flap' },
   { asked: 'vy, best rate climb, best climb, rate climb speed', stated: 'vy, best rate climb, ~best climb, ~maximum rate climb speed', measures: speed, never: 'angle vyse single', with: 'flap' },
+  { asked: 'cruise speed', measures: speed, never: 'structural vno climb' },
   { asked: 'climb speed', stated: 'climb speed, vy', measures: speed, with: 'flap rate vy' },
   { asked: 'rate climb', measures: ['rate'] },
-  { asked: 'vg, vbg, best glide, glide speed, engine failure speed', stated: 'vg, vbg, best glide, maximum glide, glide speed, ~engine failure speed', measures: speed, never: 'slope path glideslope', with: 'flap angle ratio propeller distance configuration' },
+  { asked: 'vg, vbg, best glide, glide speed, engine failure speed', stated: 'vg, vbg, best glide, maximum glide, glide speed, ~engine failure speed', measures: speed, never: 'slope path glideslope dive', with: 'flap angle ratio propeller distance configuration trim' },
   { asked: 'glide ratio, glide angle', stated: 'glide ratio, ~best glide', measures: ['ratio', 'bare'] },
   { asked: 'best range speed, range speed, maximum range speed', stated: 'best range, maximum range', measures: speed },
   { asked: 'minimum sink', measures: ['speed', 'rate'] },
@@ -120,7 +121,7 @@ export const TOPICS: Topic[] = [
   { asked: 'engine start, start', stated: 'engine start, start', never: 'fire before after failure restart flight' },
   { asked: 'cold start, cold engine start, cold weather start', stated: 'cold start, ~cold weather, ~engine start, ~start', never: 'fire before after hot warm flight', with: 'weather' },
   { asked: 'hot start, warm start', stated: 'hot start, warm start, ~engine start', never: 'fire before after cold flight' },
-  { asked: 'shutdown, engine shutdown, stop engine, engine off', stated: 'shutdown, stop engine, ~securing aircraft, ~securing engine', never: 'failure fire emergency flight', with: 'rotor parking' },
+  { asked: 'shutdown, engine shutdown, stop engine, engine off', stated: 'shutdown, stop engine, switch off engine, ~securing aircraft, ~securing engine', never: 'failure fire emergency flight', with: 'rotor parking' },
   { asked: 'runup, engine runup, magneto check, power check, engine check', stated: 'runup, ground check, engine check, magneto check, ignition check, ~before takeoff', never: 'failure', with: 'warmup start' },
   { asked: 'preflight, daily check, exterior check', stated: 'preflight, ~daily check, ~exterior check, ~external check' },
   { asked: 'rope break, rope failure, launch failure, winch failure', stated: 'rope break, rope failure, launch failure, tow failure', with: 'winch aerotow' },
@@ -128,6 +129,7 @@ export const TOPICS: Topic[] = [
   { asked: 'stuck pedal, jammed pedal, pedal failure', stated: 'stuck pedal, jammed pedal, yaw control failure, tail rotor control failure, fixed pitch failure' },
   { asked: 'bail out, canopy jettison', with: 'canopy jettison' },
   { asked: 'autorotation', stated: 'autorotation, ~power failure, ~engine failure', with: 'practice' },
+  { asked: 'parachute, parachute deploy, parachute pull, parachute activation', stated: 'parachute', with: 'ballistic deploy activation' },
   { asked: 'rigging, assembly', with: 'derigging' },
 ];
 

@@ -6,7 +6,7 @@
  */
 export const SYNONYMS: Record<string, string> = {
   maximum: 'max, maximal, highest, upper limit, not exceed, not to exceed, not be exceeded, no more than, not more than, up to',
-  minimum: 'min, minimal, lowest, lower limit, at least, not less than, with less than',
+  minimum: 'min, minimal, lowest, lower limit, at least, not less than, with less than, on less than',
   limit: 'limitation, restriction',
   speed: 'airspeed, velocity, how fast',
   weight: 'mass, weigh, wt, how heavy',
@@ -42,8 +42,11 @@ export const SYNONYMS: Record<string, string> = {
   nonlifting: 'non lifting',
   cg: 'c g, cog, c of g, center of gravity, centre of gravity',
   'weight balance': 'w b',
-  loadfactor: 'load factor, g load, g force, g loading, g',
+  loadfactor: 'load factor, g load, g force, g loading',
   'loadfactor limit': 'g limit',
+  'maximum loadfactor': 'max g, maximum g',
+  'positive loadfactor': 'positive g',
+  'negative loadfactor': 'negative g',
   forward: 'fwd, fore, foremost',
   aft: 'rearward, rear, rearmost, aftmost',
   baggage: 'luggage, cargo, bags',
@@ -92,6 +95,7 @@ export const SYNONYMS: Record<string, string> = {
   fuel: 'petrol, gasoline',
   grade: 'octane, viscosity',
   coolant: 'cooling liquid, cooling fluid',
+  'coolant temperature': 'water temperature, water temp',
   gearbox: 'transmission, mgb, xmsn',
   tailrotor: 'tail rotor, antitorque, anti torque, fenestron',
   propeller: 'prop, airscrew',
@@ -131,6 +135,7 @@ export const SYNONYMS: Record<string, string> = {
   bailout: 'bail out, bale out, bailing out, emergency exit',
   recovery: 'recover',
   spin: '',
+  gauge: 'gage',
   vortexring: 'vortex ring state, vortex ring, settling with power, vrs',
   tiedown: 'tie down, tying down, mooring, picketing',
   taxi: 'taxying',
@@ -164,7 +169,7 @@ export const NEUTRAL_WORDS = `aircraft permitted limit operating design demonstr
   value range component indicated calibrated standard procedure check system following setting rating rated use
   fly put take go keep happen on no number total data general continued position condition type unintentional
   best optimum safe structural nominal actual case action handle deal given obtained installed kias kcas ias cas kt kts knots mph km
-  lbs lb ibs pounds kg ft feet gal gallons liters litres qts psi bar limited marking instrument carry back allowance see equipped only also all`;
+  lbs lb ibs pounds kg ft feet gal gallons liters litres qts psi bar limited used using marking instrument carry back allowance see equipped only also all`;
 
 /** The parts of an aircraft and kinds of limit. One that a query does not name marks another subject. */
 export const SUBJECTS = `oil fuel coolant gearbox tailrotor rotor brake battery baggage tire hydraulic cht egt
