@@ -29,12 +29,14 @@ function rangeTransport(
   const transport = new PDFDataRangeTransport(source.size, null);
   let pendingBytes = 0;
   transport.requestDataRange = (begin, end) => {
-    pendingBytes += end - begin;
+    // Opening a long manual asks for one range a page, all at once, and that is no repair.
+    const bulk = end - begin - rangeBytes(source.size);
+    pendingBytes += bulk;
     if (pendingBytes > maxPendingBytes) return fail(new OversizeReadError());
     source
       .read(begin, end)
       .then((bytes) => {
-        pendingBytes -= end - begin;
+        pendingBytes -= bulk;
         transport.onDataRange(begin, bytes);
       })
       .catch(fail);

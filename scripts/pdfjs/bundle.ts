@@ -28,7 +28,7 @@ function compile(contents: string, format: BuildOptions['format']): string {
     write: false,
     minify: true,
     format,
-    target: 'safari16',
+    target: 'safari16.4',
     supported: { 'dynamic-import': false },
     define: { 'import.meta.url': '""', process: 'undefined' },
     banner: { js: BEFORE },

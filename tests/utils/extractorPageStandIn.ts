@@ -2,9 +2,8 @@
 import type { DOMProps } from 'expo/dom';
 import { useEffect, useEffectEvent } from 'react';
 
-import { startNodeWorker } from '@/lib/pdf/nodeWorker';
-import { openPdf } from '@/lib/pdf/openPdf';
 import { type Bridge, extractOverBridge } from '@/modules/import/extractor/bridge';
+import { openUnderNode } from '@/scripts/nodeEdges';
 
 type Props = Bridge & { dom?: DOMProps };
 
@@ -17,11 +16,7 @@ export default function ExtractorPageStandIn(props: Props): null {
       await webView.beforePages(props.dom);
       return props.onPages(pages);
     };
-    return extractOverBridge(
-      { ...props, onPages },
-      (source) => openPdf(source, { startWorker: startNodeWorker, signal }),
-      signal
-    );
+    return extractOverBridge({ ...props, onPages }, openUnderNode, signal);
   });
   useEffect(() => {
     const run = new AbortController();

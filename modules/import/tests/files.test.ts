@@ -52,6 +52,20 @@ describe('ordinary files', () => {
     expect(await textsOf(await pdf.codedGlyphsPdf('FLAPS'))).toEqual(['FLAPS']);
   });
 
+  it('reads every page of a file whose text takes more than one worker', async () => {
+    const pageNos = Array.from({ length: 90 }, (_, index) => index + 1);
+    const bytes = await pdf.textPdf(pageNos.length, {
+      change: (document) =>
+        document.getPages().forEach(({ node }, index) => {
+          const content = Buffer.alloc(MEGABYTE, ' ');
+          content.write(pdf.showText(pdf.pageLine(index + 1)));
+          const stream = document.context.register(document.context.stream(content));
+          node.set(PDFName.of('Contents'), stream);
+        }),
+    });
+    expect(await textsOf(bytes)).toEqual(pageNos.map(pdf.pageLine));
+  });
+
   it('lists the manual under its file name and counts pages without text', async () => {
     const edges = await test.freshEdges();
     const bytes = await pdf.textPdf(2, { change: (document) => void document.addPage() });
