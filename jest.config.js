@@ -9,14 +9,13 @@ const UNCOMPILED = [
   'rettime|until-async|@open-draft|@mswjs',
 ].join('|');
 
-function project(displayName, caller, extra) {
+function project(displayName, caller, { watchPlugins: _, ...extra }) {
   const babel = ['babel-jest', { presets: ['expo/internal/babel-preset'], caller }];
   return {
     ...extra,
     displayName,
-    watchPlugins: undefined,
     modulePathIgnorePatterns: OUTSIDE,
-    transform: { '\\.(m?js|[jt]sx?)$': babel },
+    transform: { ...extra.transform, '\\.[jt]sx?$': babel, '\\.mjs$': babel },
     transformIgnorePatterns: [`/node_modules/(?!(${UNCOMPILED})/)`, '/generated/'],
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/$1',

@@ -1,5 +1,5 @@
 // Stand-ins for the native modules under the screens. Everything above them is the real code.
-jest.mock('expo-sqlite/build/ExpoSQLite', () => require('../utils/sqliteStandIn'));
+jest.mock('@/node_modules/expo-sqlite/build/ExpoSQLite', () => require('../utils/sqliteStandIn'));
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock')
 );
@@ -17,3 +17,4 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: sized(48),
   };
 });
+jest.mock('expo/devtools', () => ({ getDevToolsPluginClientAsync: async () => null }));

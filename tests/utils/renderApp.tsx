@@ -18,7 +18,7 @@ export function launchApp(url = '/') {
 }
 
 export async function press(name) {
-  const button = await screen.findByRole('button', { name });
+  const [button] = await screen.findAllByRole('button', { name });
   await act(async () => fireEvent.press(button));
 }
 
