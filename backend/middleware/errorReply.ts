@@ -4,6 +4,7 @@ import { HTTPException } from 'hono/http-exception';
 import { API_ERROR_STATUS, type ApiErrorBody } from '@/schemas/apiError.schema';
 
 import { ApiError, RateLimitError } from '../errors';
+
 import type { Logged } from './requestLog';
 
 function asApiError(error: Error): ApiError {

@@ -4,6 +4,7 @@ import { MODEL_TIMEOUT_MS } from '@/constants/backend';
 
 import { ApiError } from '../errors';
 import { MAX_RUNNING_MODEL_CALLS, MAX_WAITING_MODEL_CALLS } from '../limits';
+
 import type { LanguageModel } from './languageModel';
 
 /** Gives a model a short queue and a deadline. A call whose client has left gives up its turn. */

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { ApiError } from '../errors';
+
 import type { LanguageModel } from './languageModel';
 
 type ModelServer = { url: string; name: string; apiKey?: string };

@@ -3,6 +3,7 @@ import { NOT_FOUND } from '@/modules/ask/logic/grounding';
 import type { SentPage } from '@/schemas/ask.schema';
 
 import { MAX_ANSWER_TOKENS, MAX_TRANSLATION_TOKENS } from '../limits';
+
 import type { Prompt } from './languageModel';
 
 const ASK_INSTRUCTIONS = `You answer a pilot's question from pages of an aircraft flight manual.

@@ -8,6 +8,7 @@ import { completion } from '@/tests/utils/modelStandIn';
 
 import { issueOrderCode } from '../serve';
 import { readSettings } from '../settings';
+
 import { QUESTION, testBackend } from './testBackend';
 
 const PAGE = { lang: 'de', text: 'Maximum weight 2,550 lb' };

@@ -7,6 +7,7 @@ import Sqlite from 'better-sqlite3';
 import { type ChatReply, completion } from '@/tests/utils/modelStandIn';
 
 import { issueOrderCode } from '../serve';
+
 import { burst, QUESTION, testBackend } from './testBackend';
 
 const PAGE = { lang: 'fr', text: 'Flaps up' };

@@ -8,7 +8,8 @@ import type { Prompt } from '../model/languageModel';
 import { openAiCompatibleModel } from '../model/openAiCompatible';
 import { askPrompt } from '../model/prompts';
 
-const { LLAMA_SERVER = '', LLAMA_MODEL = '' } = process.env;
+const LLAMA_SERVER = process.env.LLAMA_SERVER ?? '';
+const LLAMA_MODEL = process.env.LLAMA_MODEL ?? '';
 const PROMPT = askPrompt('What is the flap speed?', [{ pageNo: 8, text: 'Flap speed 85 KIAS' }]);
 
 (LLAMA_SERVER && LLAMA_MODEL ? describe : describe.skip)('against a real llama-server', () => {

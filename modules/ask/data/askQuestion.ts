@@ -12,6 +12,7 @@ import { askReplySchema, type SentPage } from '@/schemas/ask.schema';
 
 import { fitPages } from '../logic/fitPages';
 import { groundAnswer, NOT_FOUND } from '../logic/grounding';
+
 import { type AskEntry, failAbandoned, listEntries, saveEntry } from './entries';
 
 /** Grows at each write, so that a screen opened later still sees an answer arrive. */

@@ -18,6 +18,7 @@ import { showToast } from '@/state/toastStore';
 
 import { askQuestion, loadHistory, useAskRevision } from '../data/askQuestion';
 import type { AskEntry } from '../data/entries';
+
 import EntryCard from './EntryCard';
 import KeywordResults from './KeywordResults';
 import QuestionForm from './QuestionForm';

@@ -10,6 +10,7 @@ import { type Failure, FAILURE_MESSAGES } from '@/lib/net/failures';
 import { space } from '@/lib/theme';
 
 import type { AskEntry } from '../data/entries';
+
 import Answer from './Answer';
 
 type Props = {

@@ -6,6 +6,7 @@ import { DEMO_ORDER_CODE } from '@/constants/backend';
 
 import { billing } from '../data/billing';
 import { submitOrder, useOrderCheck } from '../data/licenceStore';
+
 import FigureBox from './FigureBox';
 
 const UNAVAILABLE = 'Buying is unavailable here. If you have an order code, restore it below.';

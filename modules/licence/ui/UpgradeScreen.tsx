@@ -5,6 +5,7 @@ import Button from '@/components/controls/Button';
 import Screen from '@/components/layout/Screen';
 
 import { useLicence } from '../data/licenceStore';
+
 import Benefits from './Benefits';
 import FigureBox from './FigureBox';
 import Offer from './Offer';

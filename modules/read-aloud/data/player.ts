@@ -7,6 +7,7 @@ import { useSettings } from '@/state/settingsStore';
 import { showToast } from '@/state/toastStore';
 
 import { spokenSentences } from '../logic/sentences';
+
 import { findVoice, say, silence, type Voice } from './speech';
 
 export type Reading = PageRange & {

@@ -16,6 +16,7 @@ import { useSettings } from '@/state/settingsStore';
 
 import { closeReadAloud, pause, resume, setScope, stop, usePlayer } from '../data/player';
 import { readManual } from '../data/readManual';
+
 import VoiceSheet from './VoiceSheet';
 
 type Props = { manual: Manual };
