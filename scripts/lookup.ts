@@ -17,7 +17,11 @@ async function lookUp(paths: string[]): Promise<object[]> {
   const { database, manual } = await importUnderNode(pdf);
   const manualSearch = openSearch(database, manual.id);
   return Promise.all(
-    queries.map(async (q) => ({ q, ...(await manualSearch.search(q)), askPages: await manualSearch.askPages(q) }))
+    queries.map(async (q) => ({
+      q,
+      ...(await manualSearch.search(q)),
+      askPages: await manualSearch.askPages(q),
+    }))
   );
 }
 

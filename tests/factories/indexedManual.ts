@@ -9,7 +9,10 @@ export const MANUAL_ID = 'manual';
 type Options = { path?: string; batchPages?: number; isFinished?: boolean };
 
 /** A database that holds these pages as one manual, indexed as an import would. */
-export async function indexedManual(pages: ExtractedPage[], { path, batchPages = 64, isFinished = true }: Options = {}): Promise<Database> {
+export async function indexedManual(
+  pages: ExtractedPage[],
+  { path, batchPages = 64, isFinished = true }: Options = {}
+): Promise<Database> {
   const database = await openNodeDatabase(path);
   await database.run(
     `INSERT INTO manuals (id, title, fileName, fileBytes, pageCount, status, createdAt, textVersion, indexVersion)

@@ -5,7 +5,7 @@ import type { ExtractedPage } from '@/schemas/page.schema';
 import { addPassagePostings } from '../logic/matching/passageIndex';
 import { addPagePostings, type PostingsByTerm } from '../logic/postings';
 import { type NumberClues, numberClues, printedNumbers } from '../logic/printedNumbers';
-import { type Carry, FIRST_PAGE, readPassages } from '../logic/structure/passages';
+import { type Carry, FIRST_PAGE, readPassages } from '../logic/structure/readPassages';
 import { tokenize } from '../logic/tokens';
 
 /** Raise it when the same text would be indexed differently: manuals are then indexed again. */
@@ -20,7 +20,11 @@ async function carryInto(sql: Sql, manualId: string, pageNo: number): Promise<Ca
 }
 
 /** Indexes the next batch of pages, in three statements. Batches come in page order. */
-export async function indexPages(sql: Sql, manualId: string, pages: ExtractedPage[]): Promise<void> {
+export async function indexPages(
+  sql: Sql,
+  manualId: string,
+  pages: ExtractedPage[]
+): Promise<void> {
   const [first] = pages;
   if (!first) return;
   let carry = await carryInto(sql, manualId, first.pageNo);
@@ -32,9 +36,17 @@ export async function indexPages(sql: Sql, manualId: string, pages: ExtractedPag
     carry = read.carry;
     addPagePostings(index, page.pageNo, tokens);
     addPassagePostings(index, page.pageNo, read.page);
-    return [manualId, page.pageNo, JSON.stringify(numberClues(page, lines)), JSON.stringify(read.page)];
+    return [
+      manualId,
+      page.pageNo,
+      JSON.stringify(numberClues(page, lines)),
+      JSON.stringify(read.page),
+    ];
   });
-  await sql.run(`INSERT OR REPLACE INTO searchPages VALUES ${rows.map(() => '(?, ?, ?, ?)').join()}`, rows.flat());
+  await sql.run(
+    `INSERT OR REPLACE INTO searchPages VALUES ${rows.map(() => '(?, ?, ?, ?)').join()}`,
+    rows.flat()
+  );
   await sql.run('INSERT OR REPLACE INTO searchBatches VALUES (?, ?, ?, ?)', [
     manualId,
     Math.max(...pages.map(({ pageNo }) => pageNo)),
@@ -49,7 +61,9 @@ async function savePrintedNumbers(sql: Sql, manualId: string): Promise<void> {
     [manualId]
   );
   const printed = printedNumbers(JSON.parse(row?.clues ?? '[]') as NumberClues[]);
-  await sql.run('UPDATE pages SET printed = NULL WHERE manualId = ? AND printed IS NOT NULL', [manualId]);
+  await sql.run('UPDATE pages SET printed = NULL WHERE manualId = ? AND printed IS NOT NULL', [
+    manualId,
+  ]);
   await sql.run(
     `UPDATE pages SET printed = number.value FROM json_each(?) AS number
      WHERE manualId = ? AND pageNo = CAST(number.key AS INTEGER)`,

@@ -3,7 +3,8 @@ import type { Sql } from '@/lib/db/database';
 import { unfinishedWord } from '../logic/completions';
 import { isStopWord } from '../logic/concepts';
 import { askKeys, MAX_ASK_PAGES, pagesHolding } from '../logic/matching/askPages';
-import { cardsOf, rankMatches } from '../logic/matching/cards';
+import { cardsOf } from '../logic/matching/cards';
+import { rankMatches } from '../logic/matching/matches';
 import { candidatesOf, keysOf } from '../logic/matching/passageIndex';
 import { queryConcepts, readingsOf } from '../logic/matching/readings';
 import { parseQuery } from '../logic/query';
@@ -11,6 +12,7 @@ import { rankPages } from '../logic/results';
 import { snippetOf } from '../logic/snippet';
 import type { KeyLimit, ManualSearch, SearchReply } from '../logic/types';
 import { KEY_LIMITS } from '../logic/vocabulary/topics';
+
 import { readIndex, readSearchPages } from './indexReads';
 
 /** The longest question that Ask takes. */
@@ -24,10 +26,20 @@ async function search(sql: Sql, manualId: string, typed: string): Promise<Search
   const query = parseQuery(typed);
   const readings = readingsOf(query.text);
   const unfinished = unfinishedWord(query.text);
-  const { index, pageCount, wordsStarting } = await readIndex(sql, manualId, [...query.terms, ...keysOf(readings)], unfinished?.prefix);
+  const { index, pageCount, wordsStarting } = await readIndex(
+    sql,
+    manualId,
+    [...query.terms, ...keysOf(readings)],
+    unfinished?.prefix
+  );
   const ranked = rankPages(query, index, pageCount);
   const candidates = candidatesOf(readings, index);
-  const pages = await readSearchPages(sql, manualId, pageNumbers(ranked.pages), pageNumbers(candidates));
+  const pages = await readSearchPages(
+    sql,
+    manualId,
+    pageNumbers(ranked.pages),
+    pageNumbers(candidates)
+  );
 
   const best = cardsOf(rankMatches(candidates, pages, readings), readings);
   const results = ranked.pages.flatMap(({ page, score, terms }) => {
@@ -41,11 +53,23 @@ async function search(sql: Sql, manualId: string, typed: string): Promise<Search
 
 async function keyLimits(sql: Sql, manualId: string): Promise<KeyLimit[]> {
   const asked = KEY_LIMITS.map((limit) => ({ limit, readings: readingsOf(limit.query) }));
-  const { index } = await readIndex(sql, manualId, asked.flatMap(({ readings }) => keysOf(readings)));
+  const { index } = await readIndex(
+    sql,
+    manualId,
+    asked.flatMap(({ readings }) => keysOf(readings))
+  );
   const sought = asked.map((one) => ({ ...one, candidates: candidatesOf(one.readings, index) }));
-  const pages = await readSearchPages(sql, manualId, [], sought.flatMap(({ candidates }) => pageNumbers(candidates)));
+  const pages = await readSearchPages(
+    sql,
+    manualId,
+    [],
+    sought.flatMap(({ candidates }) => pageNumbers(candidates))
+  );
   return sought
-    .filter(({ candidates, readings }) => cardsOf(rankMatches(candidates, pages, readings), readings).length)
+    .filter(
+      ({ candidates, readings }) =>
+        cardsOf(rankMatches(candidates, pages, readings), readings).length
+    )
     .map(({ limit }) => limit);
 }
 
@@ -53,13 +77,25 @@ async function askPages(sql: Sql, manualId: string, question: string): Promise<n
   const query = parseQuery(question, MAX_QUESTION_CHARS);
   const terms = query.terms.filter((term) => !isStopWord(term));
   const readings = readingsOf(query.text);
-  const names = [...new Set([...queryConcepts(query.text), ...readings.flatMap(({ required }) => required)])];
+  const names = [
+    ...new Set([...queryConcepts(query.text), ...readings.flatMap(({ required }) => required)]),
+  ];
   const { index, pageCount } = await readIndex(sql, manualId, [...terms, ...askKeys(names)]);
   const candidates = candidatesOf(readings, index);
-  const matches = rankMatches(candidates, await readSearchPages(sql, manualId, [], pageNumbers(candidates)), readings);
-  const matched = new Set([...pageNumbers(cardsOf(matches, readings)), ...matches.map(({ page }) => page.pageNo)]);
+  const matches = rankMatches(
+    candidates,
+    await readSearchPages(sql, manualId, [], pageNumbers(candidates)),
+    readings
+  );
+  const matched = new Set([
+    ...pageNumbers(cardsOf(matches, readings)),
+    ...matches.map(({ page }) => page.pageNo),
+  ]);
   const holding = pagesHolding(names, terms, index, pageCount);
-  return [...new Set([...[...matched].slice(0, MAX_PASSAGE_PAGES), ...holding])].slice(0, MAX_ASK_PAGES);
+  return [...new Set([...[...matched].slice(0, MAX_PASSAGE_PAGES), ...holding])].slice(
+    0,
+    MAX_ASK_PAGES
+  );
 }
 
 /** Nothing is loaded up front: each query reads its own postings and pages, in two round trips. */

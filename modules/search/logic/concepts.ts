@@ -7,7 +7,15 @@ export type Concept = { name: string; start: number; end: number };
 type Phrase = { stems: string[]; names: string[] };
 
 /** Their endings change their sense: an engine that is firing is not on fire. */
-const KEPT_WHOLE = new Set(['firing', 'lighting', 'lowered', 'lowering', 'loading', 'rated', 'rating']);
+const KEPT_WHOLE = new Set([
+  'firing',
+  'lighting',
+  'lowered',
+  'lowering',
+  'loading',
+  'rated',
+  'rating',
+]);
 
 /**
  * Strips inflections only. A full stemmer such as Porter's would merge "alternator" with
@@ -44,7 +52,10 @@ function define(phrase: string, names: string[]): void {
   const [first = ''] = phraseStems;
   const known = PHRASES.get(first) ?? [];
   known.push({ stems: phraseStems, names });
-  PHRASES.set(first, known.sort((a, b) => b.stems.length - a.stems.length));
+  PHRASES.set(
+    first,
+    known.sort((a, b) => b.stems.length - a.stems.length)
+  );
 }
 
 for (const [meaning, phrases] of Object.entries(SYNONYMS)) {
@@ -52,7 +63,8 @@ for (const [meaning, phrases] of Object.entries(SYNONYMS)) {
   for (const phrase of phrases ? phrases.split(', ') : []) define(phrase, names);
 }
 // A concept keeps its dictionary spelling, so that rules can name it.
-for (const name of new Set(Object.keys(SYNONYMS).flatMap((meaning) => meaning.split(' ')))) define(name, [name]);
+for (const name of new Set(Object.keys(SYNONYMS).flatMap((meaning) => meaning.split(' '))))
+  define(name, [name]);
 
 const STOP = new Set(STOP_WORDS.split(/\s+/));
 
@@ -70,7 +82,11 @@ function wordsOf(text: string, tokens: Token[]): Token[] {
     const written = text.slice(token.start, token.end);
     const first = words[words.length - 1];
     const isSplit = /-\s/.test(written) && !PHRASES.has(stemOf(first?.term ?? ''));
-    if (token.term < 'a' || !(isSplit || /^(?:\S ){3}/.test(written) || PHRASES.has(stemOf(token.term)))) continue;
+    if (
+      token.term < 'a' ||
+      !(isSplit || /^(?:\S ){3}/.test(written) || PHRASES.has(stemOf(token.term)))
+    )
+      continue;
     while ((words[words.length - 1]?.start ?? -1) >= token.start) words.pop();
     words.push(token);
     covered = token.end;
@@ -93,7 +109,8 @@ function readConcepts(words: Pick<Token, 'term' | 'start' | 'end'>[], text: stri
     );
     if (phrase) {
       next = at + phrase.stems.length;
-      for (const name of phrase.names) concepts.push({ name, start, end: words[next - 1]?.end ?? end });
+      for (const name of phrase.names)
+        concepts.push({ name, start, end: words[next - 1]?.end ?? end });
     } else if (!STOP.has(term)) {
       concepts.push({ name: term < 'a' ? term : stem, start, end });
     }

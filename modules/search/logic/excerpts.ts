@@ -2,16 +2,20 @@ import { readLines } from '@/modules/import/logic/text/layout';
 import type { PageText } from '@/schemas/page.schema';
 
 import { conceptsOf } from './concepts';
-import { cardsOf, rankMatches, type SearchPage } from './matching/cards';
-import { NEUTRAL, queryConcepts, readingsOf } from './matching/readings';
-import { FIRST_PAGE, readPassages } from './structure/passages';
+import { cardsOf } from './matching/cards';
+import { rankMatches, type SearchPage } from './matching/matches';
+import { queryConcepts, readingsOf } from './matching/readings';
+import { NEUTRAL } from './matching/wordClasses';
+import { FIRST_PAGE, readPassages } from './structure/readPassages';
 import { tokenize } from './tokens';
 
 type PageExcerpt = { pageNo: number; text: string };
 
 /** The page without its running header and footer. */
 export function bodyText(page: PageText): string {
-  return readLines(page).body.map(({ text }) => text).join('\n');
+  return readLines(page)
+    .body.map(({ text }) => text)
+    .join('\n');
 }
 
 function asSearchPage({ pageNo, text }: PageExcerpt): SearchPage {
@@ -22,8 +26,13 @@ function asSearchPage({ pageNo, text }: PageExcerpt): SearchPage {
 function bestMatch(question: string, excerpts: PageExcerpt[]): PageExcerpt | undefined {
   const readings = readingsOf(question);
   const pages = excerpts.map(asSearchPage);
-  const candidates = pages.flatMap(({ pageNo, passages }) => passages.map((_, place) => ({ page: pageNo, place })));
-  const [card] = cardsOf(rankMatches(candidates, new Map(pages.map((page) => [page.pageNo, page])), readings), readings);
+  const candidates = pages.flatMap(({ pageNo, passages }) =>
+    passages.map((_, place) => ({ page: pageNo, place }))
+  );
+  const [card] = cardsOf(
+    rankMatches(candidates, new Map(pages.map((page) => [page.pageNo, page])), readings),
+    readings
+  );
   return card && { pageNo: card.page, text: card.text };
 }
 
@@ -34,7 +43,10 @@ function linesByShare(question: string, pages: PageExcerpt[]): (PageExcerpt & { 
     .flatMap(({ pageNo, text }) => text.split('\n').map((line) => ({ pageNo, text: line })))
     .map((line) => {
       const held = new Set(conceptsOf(line.text, tokenize(line.text)).map(({ name }) => name));
-      return { ...line, share: wanted.filter((name) => held.has(name)).length / Math.max(wanted.length, 1) };
+      return {
+        ...line,
+        share: wanted.filter((name) => held.has(name)).length / Math.max(wanted.length, 1),
+      };
     })
     .sort((a, b) => b.share - a.share);
 }

@@ -7,7 +7,8 @@ const SAME_BASELINE = 0.3;
 const MIN_COLUMN_LINES = 3;
 const VALUE = /^[-+−–~<>±: ]*\d(?!\d?[.)] +[A-Za-z])/;
 
-const isLevel = (a: Piece, b: Piece): boolean => a.turn === b.turn && Math.abs(a.y - b.y) < a.size * SAME_BASELINE;
+const isLevel = (a: Piece, b: Piece): boolean =>
+  a.turn === b.turn && Math.abs(a.y - b.y) < a.size * SAME_BASELINE;
 
 /** A row whose every line has a name and a value is several rows, drawn cell by cell. */
 function splitByBaseline(row: Row): Row[] {
@@ -29,7 +30,10 @@ function nameOf(row: Row, earlier: Row[]): Row | undefined {
   // In a chart, a one-word label may be level with a figure on the axis.
   const name = /[A-Za-z°%]/.test(row[0].text) ? /[A-Za-z]{3}/ : /[A-Za-z]{3}.*(?: [A-Za-z(]|[.:]$)/;
   return earlier.find(
-    (other) => isLevel(other[0], row[0]) && name.test(other[0].text) && other.every(({ right }) => right < row[0].left)
+    (other) =>
+      isLevel(other[0], row[0]) &&
+      name.test(other[0].text) &&
+      other.every(({ right }) => right < row[0].left)
   );
 }
 

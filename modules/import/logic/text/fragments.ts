@@ -60,7 +60,8 @@ function continuation(fragment: Piece, piece: Piece, proseJoint: RegExp): string
   if (isSmall && rise > SCRIPT_SHIFT && gap < SCRIPT_GAP && /^\d{1,2}\)?$/.test(piece.text)) {
     return piece.text.replace(/\d/g, (digit) => RAISED_DIGITS.charAt(Number(digit)));
   }
-  const isProse = gap > CELL_GAP && proseJoint.test(`${fragment.text.slice(-4)}\t${piece.text.slice(0, 2)}`);
+  const isProse =
+    gap > CELL_GAP && proseJoint.test(`${fragment.text.slice(-4)}\t${piece.text.slice(0, 2)}`);
   if (gap > (isProse ? PROSE_GAP : CELL_GAP)) return null;
   if (/\d$/.test(fragment.text) && /^\d/.test(piece.text)) {
     // Numbers that are far apart, or that overlap, belong to different cells.
@@ -73,7 +74,9 @@ function continuation(fragment: Piece, piece: Piece, proseJoint: RegExp): string
 function isStacked(above: Piece | undefined, piece: Piece): boolean {
   if (above?.text.length !== 1 || !/^[A-Za-z][a-z]$/.test(above.text + piece.text)) return false;
   const drop = (piece.y - above.y) / piece.size;
-  return Math.abs(piece.left - above.left) < piece.size * SCRIPT_GAP && drop > 0 && drop < STACK_LEADING;
+  return (
+    Math.abs(piece.left - above.left) < piece.size * SCRIPT_GAP && drop > 0 && drop < STACK_LEADING
+  );
 }
 
 /** Joins pieces into fragments: unbroken stretches of one printed line. */

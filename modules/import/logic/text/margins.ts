@@ -23,19 +23,28 @@ const RUNNING_WORDS = new RegExp(
 );
 const BARE_NUMBER = /^[-–( ]*(?:\d{1,2}[A-Z]? ?[-–] ?\d{1,3}|\d{1,4}|[ivx]{1,6})[-–) ]*$/;
 /** A measure, a dot leader or the end of a sentence belongs to the body. */
-const BODY_TEXT = /\d ?(?:kts?|knots|[kmc]?[ic]as|mph|km\/h|rpm|kg|lbs?|psi|bar|°)(?![a-z])|\.{4}|\b(?:refer|see)\b/i;
+const BODY_TEXT =
+  /\d ?(?:kts?|knots|[kmc]?[ic]as|mph|km\/h|rpm|kg|lbs?|psi|bar|°)(?![a-z])|\.{4}|\b(?:refer|see)\b/i;
 
 function isRunning(row: Row): boolean {
   const text = rowText(row);
-  if (BODY_TEXT.test(text) || row.some((cell) => cell.text.split(' ').length > MAX_RUNNING_WORDS)) return false;
+  if (BODY_TEXT.test(text) || row.some((cell) => cell.text.split(' ').length > MAX_RUNNING_WORDS))
+    return false;
   const isNumberAndCode = row.length === 2 && row.some((cell) => /^\d{6}$/.test(cell.text));
-  return RUNNING_WORDS.test(text) || isNumberAndCode || BARE_NUMBER.test(text) || row.some(({ text: cell }) => SECTION_PAGE.test(cell));
+  return (
+    RUNNING_WORDS.test(text) ||
+    isNumberAndCode ||
+    BARE_NUMBER.test(text) ||
+    row.some(({ text: cell }) => SECTION_PAGE.test(cell))
+  );
 }
 
 /** The rows from the page's edge in to the innermost one that reads like a running line. */
 function band(rows: Row[], depthOf: (row: Row) => number, zone: number): Row[] {
   const outermost = Math.min(...rows.map(depthOf));
-  const near = rows.filter((row) => depthOf(row) <= Math.min(zone, outermost + row[0].size * BAND_DEPTH));
+  const near = rows.filter(
+    (row) => depthOf(row) <= Math.min(zone, outermost + row[0].size * BAND_DEPTH)
+  );
   const reach = Math.max(...near.filter(isRunning).map((row) => depthOf(row) + row[0].size / 2));
   return near.filter((row) => depthOf(row) <= reach);
 }
@@ -50,7 +59,12 @@ function secondLine(header: Row[], rows: Row[]): Row[] {
   const gap = topOf(next) - end;
   const isNearer = !after || topOf(after) - bottomOf(next) > gap * SECOND_LINE_MARGIN;
   const isBeside = next.length > 1 || header.some((row) => row.length > 1);
-  return isNearer && isBeside && gap < first[0].size * SECOND_LINE_LEADING && !BODY_TEXT.test(rowText(next)) ? [next] : [];
+  return isNearer &&
+    isBeside &&
+    gap < first[0].size * SECOND_LINE_LEADING &&
+    !BODY_TEXT.test(rowText(next))
+    ? [next]
+    : [];
 }
 
 /** Parts the running header and footer from the body, wherever the PDF happens to draw them. */

@@ -33,7 +33,11 @@ export function buildPageText(runs: TextRun[], frame: PageFrame): PageText {
   const pieces = joinSubscripts(withoutDoublePrint(withoutChangeBars(placeRuns(runs, frame))));
   const turn = commonest(pieces, (piece) => piece.turn) ?? 0;
   const height = turn % 2 ? frame.width : frame.height;
-  const { header, body, footer } = splitMargins(readAcross(buildRows(joinFragments(pieces))), turn, height);
+  const { header, body, footer } = splitMargins(
+    readAcross(buildRows(joinFragments(pieces))),
+    turn,
+    height
+  );
 
   const rows = [...header, ...body, ...footer];
   const fonts = [

@@ -27,7 +27,8 @@ function rowsBeside(rows: Row[], fragment: Piece): number {
     const reach = Math.min(fragment.size, row[0].size) * LEVEL;
     if (row[0].turn !== fragment.turn || bottomOf(row) < fragment.y - reach) break;
     const isTooHigh = bottomOf(row) - fragment.y > fragment.size * TALLEST_CELL;
-    if (isTooHigh) return topOf(row) - bottomOf(rows.at(-1) ?? row) > row[0].size * TALLEST_CELL ? count : 0;
+    if (isTooHigh)
+      return topOf(row) - bottomOf(rows.at(-1) ?? row) > row[0].size * TALLEST_CELL ? count : 0;
     if (fragment.left < row[0].left) break;
     // Rows that have cells of their own make a column of the page, which stays apart.
     if (count > 0 && row.length > 1 && (rows.at(-1)?.length ?? 0) > 1) return 0;

@@ -2,8 +2,8 @@ import { conceptNames, conceptSet, conceptsOf } from '../concepts';
 import { valueWord } from '../structure/values';
 import { tokenize } from '../tokens';
 import { type Topic, TOPICS } from '../vocabulary/topics';
-import { MEASURES_OF } from '../vocabulary/units';
-import { EVENTS, NEUTRAL_WORDS, PROCEDURE_WORDS, QUALIFIERS, SUBJECTS } from '../vocabulary/words';
+
+import { NEUTRAL, PROCEDURAL, QUALIFIER, QUANTITIES, SUBJECT } from './wordClasses';
 
 /** One way in which a manual may state what a query asks for. */
 export type Reading = {
@@ -20,10 +20,6 @@ export type Reading = {
   doubt: number;
 };
 
-export const NEUTRAL = conceptSet(NEUTRAL_WORDS);
-const PROCEDURAL = conceptSet(`${EVENTS} ${PROCEDURE_WORDS}`);
-const QUANTITIES = new Map(Object.entries(MEASURES_OF).flatMap(([word, measures]) => conceptNames(word).map((name) => [name, measures])));
-const PARTS = conceptSet(`${SUBJECTS} ${QUALIFIERS}`);
 const VAGUE = conceptSet('speed weight pressure temperature rpm capacity distance altitude angle');
 /** A heading may be "Unlocked door" for a door open in flight, or "Oil temperature" for a high one. */
 const OFTEN_UNSAID = new Map([
@@ -40,7 +36,11 @@ const LOOSE_NAME_DOUBT = 1.2;
 const UNSURE_INTENT_DOUBT = 1;
 
 const phrasesOf = (list: string): string[] => list.split(', ');
-const ASKED = TOPICS.flatMap((topic) => phrasesOf(topic.asked).map((phrase) => ({ topic, names: conceptNames(phrase) })));
+type Asked = { topic: Topic; names: string[] };
+
+const ASKED: Asked[] = TOPICS.flatMap((topic) =>
+  phrasesOf(topic.asked).map((phrase) => ({ topic, names: conceptNames(phrase) }))
+);
 
 export function queryConcepts(query: string): string[] {
   return [...new Set(conceptsOf(query, tokenize(query)).map(({ name }) => name))];
@@ -48,24 +48,41 @@ export function queryConcepts(query: string): string[] {
 
 const isNeeded = (name: string): boolean => !NEUTRAL.has(name) && name !== 'maximum';
 
-/** The topic that explains most of the query. One whose other words name another quantity is not it. */
-function topicOf(names: string[]): (typeof ASKED)[number] | undefined {
-  const fit = ({ names: asked }: (typeof ASKED)[number]): number => asked.length + asked.filter(isNeeded).length * 2;
-  return ASKED.filter(({ topic, names: asked }) => {
-    if (!asked.every((name) => names.includes(name))) return false;
-    const rest = names.filter((name) => !asked.includes(name));
-    if (!topic.measures) return !rest.some((name) => QUANTITIES.has(name) || name === 'maximum' || name === 'limit');
-    if (rest.some((name) => conceptSet(topic.never).has(name))) return false;
-    if (asked.length === 1 && rest.some((name) => PROCEDURAL.has(name) && name !== 'start')) return false;
-    return rest.every((name) => QUANTITIES.get(name)?.some((measure) => topic.measures?.includes(measure)) ?? true);
-  }).sort((a, b) => fit(b) - fit(a))[0];
+/** A query is about a topic if it has the topic's words, and its others do not lead elsewhere. */
+function isAbout(names: string[], { topic: { measures, never }, names: asked }: Asked): boolean {
+  if (!asked.every((name) => names.includes(name))) return false;
+  const rest = names.filter((name) => !asked.includes(name));
+  if (!measures)
+    return !rest.some((name) => QUANTITIES.has(name) || name === 'maximum' || name === 'limit');
+  const banned = conceptSet(never);
+  return rest.every((name) => {
+    // "Crosswind" is a limit and "crosswind procedure" is not, but there is a wind limit for a start.
+    const asksProcedure = asked.length === 1 && PROCEDURAL.has(name) && name !== 'start';
+    const isSameQuantity =
+      QUANTITIES.get(name)?.some((measure) => measures.includes(measure)) ?? true;
+    return isSameQuantity && !asksProcedure && !banned.has(name);
+  });
+}
+
+/** The topic that explains most of the query. */
+function topicOf(names: string[]): Asked | undefined {
+  const fit = (asked: Asked): number =>
+    asked.names.length + asked.names.filter(isNeeded).length * 2;
+  return ASKED.filter((asked) => isAbout(names, asked)).sort((a, b) => fit(b) - fit(a))[0];
 }
 
 function topicReadings(names: string[], topic: Topic, asked: string[]): Reading[] {
   const isImplied = (name: string): boolean => !!topic.measures && QUANTITIES.has(name);
   const rest = names.filter((name) => !asked.includes(name) && isNeeded(name) && !isImplied(name));
-  const stated = phrasesOf(topic.stated ?? topic.asked).map((phrase) => ({ isLoose: phrase.startsWith('~'), names: conceptNames(phrase.replace('~', '')) }));
-  const welcome = [...names, ...stated.flatMap((phrase) => (phrase.isLoose ? [] : phrase.names)), ...conceptSet(topic.with)];
+  const stated = phrasesOf(topic.stated ?? topic.asked).map((phrase) => ({
+    isLoose: phrase.startsWith('~'),
+    names: conceptNames(phrase.replace('~', '')),
+  }));
+  const welcome = [
+    ...names,
+    ...stated.flatMap((phrase) => (phrase.isLoose ? [] : phrase.names)),
+    ...conceptSet(topic.with),
+  ];
   const never = new Set([...conceptSet(topic.never)].filter((name) => !names.includes(name)));
   if (!topic.measures) stated.push({ isLoose: false, names: asked.filter(isNeeded) });
   return stated.map((phrase) => ({
@@ -75,7 +92,11 @@ function topicReadings(names: string[], topic: Topic, asked: string[]): Reading[
     never,
     values: (topic.measures ?? []).map(valueWord),
     wantsMaximum: names.includes('maximum') && !(phrase.isLoose && asked.includes('maximum')),
-    doubt: phrase.isLoose ? LOOSE_NAME_DOUBT : phrase.names.every((name) => names.includes(name)) ? 0 : OTHER_NAME_DOUBT,
+    doubt: phrase.isLoose
+      ? LOOSE_NAME_DOUBT
+      : phrase.names.every((name) => names.includes(name))
+        ? 0
+        : OTHER_NAME_DOUBT,
   }));
 }
 
@@ -92,20 +113,31 @@ function plainReadings(names: string[]): Reading[] {
   const values = (QUANTITIES.get(quantity ?? '') ?? []).map(valueWord);
   const value: Reading = { ...shared, seeks: 'value', values, doubt: 0 };
   const procedure: Reading = { ...shared, seeks: 'procedure', values: [], doubt: 0 };
-  if (asksProcedure) return quantity && !isOutOfRange ? [procedure, { ...value, doubt: UNSURE_INTENT_DOUBT }] : [procedure];
+  if (asksProcedure)
+    return quantity && !isOutOfRange
+      ? [procedure, { ...value, doubt: UNSURE_INTENT_DOUBT }]
+      : [procedure];
   const isOneWord = required.length === 1;
   // "Speed" or "weight" alone names no one limit.
   if (isOneWord && !asksLimit && VAGUE.has(quantity ?? '')) return [];
   if (asksLimit || quantity) return [value];
   if (!isOneWord) return [procedure, { ...value, doubt: UNSURE_INTENT_DOUBT }];
   const exactly = { doubt: ONE_WORD_DOUBT, never: new Set([...VAGUE, 'emergency']) };
-  return [{ ...procedure, ...exactly }, ...(required.some((name) => PARTS.has(name)) ? [] : [{ ...value, ...exactly }])];
+  return [
+    { ...procedure, ...exactly },
+    ...(required.some((name) => SUBJECT.has(name) || QUALIFIER.has(name))
+      ? []
+      : [{ ...value, ...exactly }]),
+  ];
 }
 
 /** A manual may leave a word unsaid, so long as it does not say the opposite. */
 function withUnsaidWord(reading: Reading): Reading[] {
   if (reading.seeks !== 'procedure') return [reading];
-  const welcome = new Set([...reading.welcome, ...(reading.required.includes('ground') ? [] : ['flight'])]);
+  const welcome = new Set([
+    ...reading.welcome,
+    ...(reading.required.includes('ground') ? [] : ['flight']),
+  ]);
   const looser = reading.required.flatMap((word) => {
     const opposites = OFTEN_UNSAID.get(word);
     const required = reading.required.filter((name) => name !== word);
@@ -125,7 +157,9 @@ export function readingsOf(query: string): Reading[] {
   const readings = found ? topicReadings(names, found.topic, found.names) : plainReadings(names);
   const asksRule = names.includes('permitted') || names.includes('prohibited');
   if (asksRule && !readings.some(({ values }) => values.length)) {
-    return plainReadings([...names.filter((name) => name !== 'prohibited'), 'limit']).map((reading) => ({ ...reading, values: [valueWord('rule')] }));
+    return plainReadings([...names.filter((name) => name !== 'prohibited'), 'limit']).map(
+      (reading) => ({ ...reading, values: [valueWord('rule')] })
+    );
   }
   return readings.flatMap(withUnsaidWord);
 }

@@ -20,35 +20,60 @@ const MAX_HEADING_WORDS = 12;
 const MAX_LABEL_WORDS = 6;
 const SIZE_STEP = 1.12;
 const INDENT = 0.45;
-const CALLOUT = /^\W*(?:notes?|caution|warning|important|attention|end of|continued|land (?:as soon|immediately)|intentionally|figure|fig\b)(?!.{0,16}\b(?:lights|lamps|messages|annunciat)|\s(?:light|lamp))/i;
+const CALLOUT =
+  /^\W*(?:notes?|caution|warning|important|attention|end of|continued|land (?:as soon|immediately)|intentionally|figure|fig\b)(?!.{0,16}\b(?:lights|lamps|messages|annunciat)|\s(?:light|lamp))/i;
 const UNFINISHED = /[,;-]$|\b(?:the|of|and|or|to|for|with|at|in|by|is|are)$/;
 
-const isCapitals = (text: string): boolean => /[A-Z]{3}/.test(text) && !/[a-z]{2}/.test(text.replace(/\(.*/, ''));
+const isCapitals = (text: string): boolean =>
+  /[A-Z]{3}/.test(text) && !/[a-z]{2}/.test(text.replace(/\(.*/, ''));
 
-const isTitleCase = (text: string): boolean => /[A-Z][a-z]+ .*[A-Z][a-z]{2}/.test(text) && !/ [a-z]{7}| [a-z]{2,} [a-z]{4}/.test(text);
+const isTitleCase = (text: string): boolean =>
+  /[A-Z][a-z]+ .*[A-Z][a-z]{2}/.test(text) && !/ [a-z]{7}| [a-z]{2,} [a-z]{4}/.test(text);
 
 function emphasisOf(line: ReadLine): number {
-  return (isCapitals(line.text) ? 2 : 0) + (line.isSetOff ? 2 : 0) + (line.isItem || line.text.endsWith(':') ? 1 : 0);
+  return (
+    (isCapitals(line.text) ? 2 : 0) +
+    (line.isSetOff ? 2 : 0) +
+    (line.isItem || line.text.endsWith(':') ? 1 : 0)
+  );
 }
 
-export function isHeading(line: ReadLine, previous: ReadLine | undefined, next: ReadLine | undefined): boolean {
+export function isHeading(
+  line: ReadLine,
+  previous: ReadLine | undefined,
+  next: ReadLine | undefined
+): boolean {
   const { text, words, depth } = line;
   const length = text.split(/\s/).length;
-  if (!words.length || length > MAX_HEADING_WORDS || CALLOUT.test(text) || text.includes('....')) return false;
+  if (!words.length || length > MAX_HEADING_WORDS || CALLOUT.test(text) || text.includes('....'))
+    return false;
   // A label in a drawing has nothing set under it, though the PDF draws it after the body.
   if (previous && line.top < previous.top && (!next || next.top < line.top) && !depth) return false;
   if (depth) return !line.hasCells || !line.hasValue;
   if (line.hasCells && !isCapitals(text)) return false;
-  if (!/^(?:\W{1,2}|\(?\w{1,3}[.)]\s+|\d[\w.-]*\s+(?=[A-Z]{4}))?[A-ZÀ-ÞА-Я]/.test(text) || UNFINISHED.test(text)) return false;
-  if (/[a-zа-я]{2}[.!]$/.test(text) || /\s[-–]\s?[a-z]/.test(text) && line.font === 0) return false;
+  if (
+    !/^(?:\W{1,2}|\(?\w{1,3}[.)]\s+|\d[\w.-]*\s+(?=[A-Z]{4}))?[A-ZÀ-ÞА-Я]/.test(text) ||
+    UNFINISHED.test(text)
+  )
+    return false;
+  if (/[a-zа-я]{2}[.!]$/.test(text) || (/\s[-–]\s?[a-z]/.test(text) && line.font === 0))
+    return false;
 
   const isSetOff = line.isSetOff || isCapitals(text);
   const endsInValue = isValueWord(words[words.length - 1]?.name ?? '');
-  if (line.hasValue && (!isSetOff || line.hasCells || (endsInValue && !/\b(?:below|above|between|over|under)\b/i.test(text)))) return false;
+  if (
+    line.hasValue &&
+    (!isSetOff ||
+      line.hasCells ||
+      (endsInValue && !/\b(?:below|above|between|over|under)\b/i.test(text)))
+  )
+    return false;
   if (line.hasCells && text.split('\t').length > 2) return false;
   if (next && /^[a-z]{2,}\s/.test(next.text) && follows(line, next) && !next.hasValue) return false;
-  if (line.isProse && !isCapitals(text) && next?.font === line.font && follows(line, next)) return false;
-  if (isSetOff) return !(line.isItem && /^\d/.test(text) && previous?.isItem && follows(previous, line));
+  if (line.isProse && !isCapitals(text) && next?.font === line.font && follows(line, next))
+    return false;
+  if (isSetOff)
+    return !(line.isItem && /^\d/.test(text) && previous?.isItem && follows(previous, line));
   if (isTitleCase(text) && next && !(previous && follows(previous, line))) return true;
   if (line.isProse) return false;
   if (text.endsWith(':')) return true;
@@ -56,18 +81,33 @@ export function isHeading(line: ReadLine, previous: ReadLine | undefined, next: 
   // A short line left alone at the foot of a page heads the next one.
   if (!next) return !!previous && !follows(previous, line);
   // A plain line heads what follows only if that is a value, or a list that it is no part of.
-  return line.isItem ? next.hasValue && !next.isItem : (next.hasValue && !next.isProse) || /^1[.)]\s/.test(next.text);
+  return line.isItem
+    ? next.hasValue && !next.isItem
+    : (next.hasValue && !next.isProse) || /^1[.)]\s/.test(next.text);
 }
 
 export function headingOf(line: ReadLine, words: string[]): Heading {
   const { text, start, left, size, depth } = line;
-  return { text, words: words.filter((name) => !isValueWord(name)), start, left, size, depth, emphasis: emphasisOf(line) };
+  return {
+    text,
+    words: words.filter((name) => !isValueWord(name)),
+    start,
+    left,
+    size,
+    depth,
+    emphasis: emphasisOf(line),
+  };
 }
 
 function outranks(open: Heading, next: Heading): boolean {
   if (open.depth && next.depth) return open.depth < next.depth;
   // OCR's sizes are too rough to put a lead-in, or a heading left from the last page, over a title.
-  if (!open.depth && (next.depth || isCapitals(next.text)) && (open.text.endsWith(':') || (open.start < 0 && !isCapitals(open.text)))) return false;
+  if (
+    !open.depth &&
+    (next.depth || isCapitals(next.text)) &&
+    (open.text.endsWith(':') || (open.start < 0 && !isCapitals(open.text)))
+  )
+    return false;
   if (next.size > open.size * SIZE_STEP || (next.depth && open.start < 0)) return false;
   if (open.size > next.size * SIZE_STEP) return true;
   if (open.depth || next.depth) return open.depth > 0;
@@ -77,7 +117,9 @@ function outranks(open: Heading, next: Heading): boolean {
 
 /** A numbered section runs on for pages. Any other heading is trusted for one page more. */
 export function carriedOver(open: Heading[]): Heading[] {
-  return open.filter(({ depth, start }) => depth || start >= 0).map((heading) => ({ ...heading, start: -1 }));
+  return open
+    .filter(({ depth, start }) => depth || start >= 0)
+    .map((heading) => ({ ...heading, start: -1 }));
 }
 
 export function openHeading(open: Heading[], heading: Heading): Heading[] {
@@ -91,5 +133,7 @@ export function closeLabels(open: Heading[], line: ReadLine): Heading[] {
   if (!last || last.depth || last.emphasis > 1 || last.start < 0) return open;
   const offset = indent(last, line);
   last.indents ??= offset > INDENT;
-  return offset < (last.indents ? INDENT : -2 * INDENT) ? closeLabels(open.slice(0, -1), line) : open;
+  return offset < (last.indents ? INDENT : -2 * INDENT)
+    ? closeLabels(open.slice(0, -1), line)
+    : open;
 }

@@ -1,6 +1,7 @@
 import type { Line } from '@/modules/import/logic/text/layout';
 
 import type { Concept } from '../concepts';
+
 import { isValueWord } from './values';
 
 /** A line with its words and values, and the part that it seems to play. */
@@ -19,7 +20,8 @@ export type ReadLine = Line & {
   depth: number;
 };
 
-const SECTION_NUMBER = /^(\d{1,2}[A-Z]?(?:[.-](?:\d{1,2}|[A-Z]\b)){1,4})\.?\s+(?=[A-Z][A-Za-z]|["“])/;
+const SECTION_NUMBER =
+  /^(\d{1,2}[A-Z]?(?:[.-](?:\d{1,2}|[A-Z]\b)){1,4})\.?\s+(?=[A-Z][A-Za-z]|["“])/;
 const ITEM_MARK = /^(?:\(?(?:\d{1,2}|[A-Za-z]|[ivx]{1,4})[.)]|[•▪■●◦*–-])\s+/;
 const CELL_BREAK = /\t|\.{4}|\s:\s|:\s+[-+−–]?\s?\d|[a-z)] [-–]{1,2} \d/;
 const MIN_PROSE_WORDS = 7;
@@ -39,7 +41,10 @@ function readLine(line: Line, words: Concept[], largeSize: number): ReadLine {
   const [firstCell = ''] = content.split(CELL_BREAK);
   const isTabular = /\.{4}|\t[-+−–: ]*\d/.test(content);
   const length = firstCell.split(' ').length;
-  const isProse = !isTabular && length >= MIN_PROSE_WORDS && (GRAMMAR.test(firstCell) || LOWER_CASE_RUN.test(firstCell));
+  const isProse =
+    !isTabular &&
+    length >= MIN_PROSE_WORDS &&
+    (GRAMMAR.test(firstCell) || LOWER_CASE_RUN.test(firstCell));
   // Spelt out, since spreading `line` here would be the costliest step of indexing.
   return {
     text: line.text,
@@ -89,4 +94,5 @@ export function follows(above: Line, below: Line): boolean {
 }
 
 /** How far `line` is indented from `from`, in ems. */
-export const indent = (from: Pick<Line, 'left' | 'size'>, line: Line): number => (line.left - from.left) / from.size;
+export const indent = (from: Pick<Line, 'left' | 'size'>, line: Line): number =>
+  (line.left - from.left) / from.size;

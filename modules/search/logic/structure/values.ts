@@ -15,9 +15,11 @@ const LOOK_AHEAD = 24;
 
 /** What stands before a number that fills a cell, follows a leader or a colon, or carries a sign. */
 const OPENS_CELL = /(?:\t|\.\.\.|[:=)]|\bis) ?[-+−–±~<>≤≥]? ?$|[a-z.] [+−–-] ?$|\+$/;
-const REFERENCE = /\b(?:page|section|chapter|para(?:graph)?|figure|fig|table|see|rev|no|item|step)\.? $|[A-Za-z]-$/i;
+const REFERENCE =
+  /\b(?:page|section|chapter|para(?:graph)?|figure|fig|table|see|rev|no|item|step)\.? $|[A-Za-z]-$/i;
 /** "Reduce the speed by 5 knots" gives a change, not a speed. */
-const CHANGE = /\b(?:by|increased?|decreased?|reduced?|add|every|each|per)\s(?:about |approx\S* )?$/i;
+const CHANGE =
+  /\b(?:by|increased?|decreased?|reduced?|add|every|each|per)\s(?:about |approx\S* )?$/i;
 /** "Over a 50 ft obstacle" names a distance, and is not one. */
 const OBSTACLE = /^\.?\)?(?:\s\(\d+ ?\w+\))?\s(?:obs|barrier|screen)/i;
 /** "Best rate of climb at 10,000 ft .... 72 KIAS" states no altitude. */
@@ -29,21 +31,31 @@ const FACTOR = /^ ?(?:x )?[Vv][Ss]/;
 const LATER_CELL = /^[^\t\n]*?(?:\t|\.{4} )\W{0,3}\d/;
 
 /** The measure of the number from `start` to `end`, or null where it states nothing. */
-function measureAt(text: string, start: number, end: number): { measure: Measure | null; end: number } {
+function measureAt(
+  text: string,
+  start: number,
+  end: number
+): { measure: Measure | null; end: number } {
   const before = text.slice(Math.max(0, start - LOOK_BACK), start);
   const unit = unitAfter(text, end);
   if (REFERENCE.test(before) && !(unit && before.endsWith('-'))) return { measure: null, end };
   if (CHANGE.test(before)) return { measure: null, end: unit?.end ?? end };
   if (unit) {
-    const isCondition = CONDITION.test(before) && !before.includes('\t') && LATER_CELL.test(text.slice(unit.end, unit.end + 2 * LOOK_AHEAD));
+    const isCondition =
+      CONDITION.test(before) &&
+      !before.includes('\t') &&
+      LATER_CELL.test(text.slice(unit.end, unit.end + 2 * LOOK_AHEAD));
     const isStated = !isCondition && !OBSTACLE.test(text.slice(unit.end, unit.end + LOOK_AHEAD));
     return { measure: isStated ? unit.measure : null, end: unit.end };
   }
   const after = text.slice(end, end + LOOK_AHEAD);
   const rangeEnd = RANGE_END.exec(after)?.[0].length;
-  if (FACTOR.test(after) || (rangeEnd && unitAfter(text, end + rangeEnd))) return { measure: null, end };
+  if (FACTOR.test(after) || (rangeEnd && unitAfter(text, end + rangeEnd)))
+    return { measure: null, end };
   // With its leader or tab lost, a value is still the last thing in its cell.
-  const isBare = OPENS_CELL.test(before) ? !/^[A-Za-z]|^-[A-Za-z]/.test(after) : /[a-z.] $/.test(before) && /^(?:$|[\t\n])/.test(after) && text.charAt(start) < ':';
+  const isBare = OPENS_CELL.test(before)
+    ? !/^[A-Za-z]|^-[A-Za-z]/.test(after)
+    : /[a-z.] $/.test(before) && /^(?:$|[\t\n])/.test(after) && text.charAt(start) < ':';
   return { measure: isBare ? 'bare' : null, end };
 }
 
@@ -54,7 +66,11 @@ export function markValues(text: string, concepts: Concept[]): Concept[] {
   for (const concept of concepts) {
     const { name, start } = concept;
     if (start < readTo) continue;
-    if (GRADE.test(name) || (text.charAt(concept.end) === '/' && OCTANE_PAIR.test(text.slice(start, start + 8)))) words.push({ ...concept, name: valueWord('grade') }, ...(name < ':' ? [] : [concept]));
+    if (
+      GRADE.test(name) ||
+      (text.charAt(concept.end) === '/' && OCTANE_PAIR.test(text.slice(start, start + 8)))
+    )
+      words.push({ ...concept, name: valueWord('grade') }, ...(name < ':' ? [] : [concept]));
     else if (name === 'prohibited') words.push({ ...concept, name: valueWord('rule') });
     else if (name >= ':' && !NUMBER_WORD.test(name)) words.push(concept);
     else {

@@ -1,5 +1,6 @@
 const PER_HOUR = '\\.?\\s?(?:/|per)[\\s.]?(?:h|hr|hour)';
-const VOLUME = '(?:u\\.? ?s\\.? ?|imp\\.? ?)?(?:gal(?:lon)?s?|quarts?|qts?|lit(?:re|er)s?|ltrs?|l)|usg';
+const VOLUME =
+  '(?:u\\.? ?s\\.? ?|imp\\.? ?)?(?:gal(?:lon)?s?|quarts?|qts?|lit(?:re|er)s?|ltrs?|l)|usg';
 
 /** How each kind of measure is written. The first that fits wins, so "ft/min" comes before "ft". */
 const UNIT_PATTERNS = {
@@ -8,7 +9,8 @@ const UNIT_PATTERNS = {
   consumption: `(?:${VOLUME}|kg|lbs?)${PER_HOUR}|gph|lph|pph`,
   rpm: 'r\\.?p\\.?m|1/min|min-1|u/min',
   temperature: '[°º˚o] ?[cf]|deg(?:rees?)?\\.? ?[cf](?:elsius|ahrenheit)?|℃|℉',
-  pressure: 'psig?|p\\.s\\.i|bars?|[khm]pa|mbar|(?:in(?:ch(?:es)?)?\\.?|"|”) ?(?:of )?(?:hg|mercury)|atm|kp/cm',
+  pressure:
+    'psig?|p\\.s\\.i|bars?|[khm]pa|mbar|(?:in(?:ch(?:es)?)?\\.?|"|”) ?(?:of )?(?:hg|mercury)|atm|kp/cm',
   weight: 'kgs?|kilograms?|lbs?|ibs|pounds?',
   force: 'dan|kp|lbf',
   capacity: VOLUME,
@@ -29,14 +31,20 @@ const UNIT_PATTERNS = {
 export type Measure = keyof typeof UNIT_PATTERNS | 'bare' | 'rule' | 'grade';
 
 const MEASURES = Object.keys(UNIT_PATTERNS) as Measure[];
-const UNIT = `(?:${Object.values(UNIT_PATTERNS).map((pattern) => `(${pattern})`).join('|')})(?![a-z])`;
+const UNIT = `(?:${Object.values(UNIT_PATTERNS)
+  .map((pattern) => `(${pattern})`)
+  .join('|')})(?![a-z])`;
 const AFTER_NUMBER = new RegExp(`[ \\t\\n*¹²³-]{0,2}${UNIT}`, 'iy');
 const STANDING_ALONE = new RegExp(`(?:^|[\\t([,]|[a-z.] )(?![glvm] |o)${UNIT}`, 'gi');
 
-const measureOf = (match: RegExpMatchArray): Measure => MEASURES[match.findIndex((group, at) => at > 0 && group) - 1] ?? 'bare';
+const measureOf = (match: RegExpMatchArray): Measure =>
+  MEASURES[match.findIndex((group, at) => at > 0 && group) - 1] ?? 'bare';
 
 /** The unit that follows a number, and where it ends. */
-export function unitAfter(text: string, numberEnd: number): { measure: Measure; end: number } | null {
+export function unitAfter(
+  text: string,
+  numberEnd: number
+): { measure: Measure; end: number } | null {
   AFTER_NUMBER.lastIndex = numberEnd;
   const match = AFTER_NUMBER.exec(text);
   return match && { measure: measureOf(match), end: AFTER_NUMBER.lastIndex };

@@ -5,8 +5,10 @@
  * is matched by prefix or by likeness.
  */
 export const SYNONYMS: Record<string, string> = {
-  maximum: 'max, maximal, highest, upper limit, not exceed, not to exceed, not be exceeded, no more than, not more than, up to',
-  minimum: 'min, minimal, lowest, lower limit, at least, not less than, with less than, on less than',
+  maximum:
+    'max, maximal, highest, upper limit, not exceed, not to exceed, not be exceeded, no more than, not more than, up to',
+  minimum:
+    'min, minimal, lowest, lower limit, at least, not less than, with less than, on less than',
   limit: 'limitation, restriction',
   speed: 'airspeed, velocity, how fast',
   weight: 'mass, weigh, wt, how heavy',
@@ -27,10 +29,14 @@ export const SYNONYMS: Record<string, string> = {
   'maximum continuous power': 'mcp',
   continuous: 'cont, continuously',
   'manifold pressure': 'map, mp',
-  'cht temperature': 'cht, cylinder head, cylinder head temperature, cylinder head temp, cyl head temp, cylinder temperature, cylinder temp, head temp, head temperature',
-  'egt temperature': 'egt, exhaust gas temperature, exhaust gas temp, exhaust temperature, exhaust temp',
-  'turbine temperature': 'tit, itt, mgt, tot, t4, measured gas temperature, turbine inlet temperature, turbine outlet temperature, interstage turbine temperature',
-  'ambient temperature': 'oat, outside air temperature, outside temperature, outside air temp, outside temp, ambient air temperature',
+  'cht temperature':
+    'cht, cylinder head, cylinder head temperature, cylinder head temp, cyl head temp, cylinder temperature, cylinder temp, head temp, head temperature',
+  'egt temperature':
+    'egt, exhaust gas temperature, exhaust gas temp, exhaust temperature, exhaust temp',
+  'turbine temperature':
+    'tit, itt, mgt, tot, t4, measured gas temperature, turbine inlet temperature, turbine outlet temperature, interstage turbine temperature',
+  'ambient temperature':
+    'oat, outside air temperature, outside temperature, outside air temp, outside temp, ambient air temperature',
   n1: 'ng, gas generator, gas producer',
   'maximum takeoff weight': 'mtow, mtom, mauw, maum, mgw, mtogw',
   'gross weight': 'g w, gw, togw, auw, all up weight, all up mass, gross mass',
@@ -59,7 +65,8 @@ export const SYNONYMS: Record<string, string> = {
   airbrake: 'spoiler, dive brake, divebrake, speed brake, speedbrake',
   extend: 'extension, lowered, lowering, deploy, deployment',
   'flap extend': 'flap down, full flap, flap full, flap out',
-  'flap retract': 'flap up, no flap, flapless, zero flap, without flap, clean',
+  'flap retract': 'flap up, no flap, flapless, zero flap, without flap, clean configuration',
+  'stall flap retract': 'clean stall, stall clean, stall speed clean',
   'gear extend': 'gear down, landing gear down',
   'gear retract': 'gear up, landing gear up, wheels up, belly',
   retract: 'retraction',
@@ -110,13 +117,15 @@ export const SYNONYMS: Record<string, string> = {
   hydraulic: 'hyd',
   governor: 'gov',
   autopilot: 'a p',
-  parachute: 'chute, brs, caps, rescue system',
+  parachute: 'chute, brs, rescue system',
   wingspan: 'span',
   occupant: 'person, people, pax, passenger, pob',
   door: '',
   ice: 'icing, iced',
-  failure: 'fail, malfunction, inoperative, inop, fault, faulty, defective, loss, lost, quit, stoppage, dead',
-  'engine failure': 'engine out, power loss, loss of power, loss of engine power, flameout, flame out',
+  failure:
+    'fail, malfunction, inoperative, inop, fault, faulty, defective, loss, lost, quit, stoppage, dead',
+  'engine failure':
+    'engine out, power loss, loss of power, loss of engine power, flameout, flame out',
   'engine failure takeoff': 'efato',
   fire: '',
   rough: 'roughness',
@@ -126,8 +135,9 @@ export const SYNONYMS: Record<string, string> = {
   start: 'startup',
   shutdown: 'shutting down',
   runup: '',
-  'preflight': 'walk around, walkaround, preflight inspection, preflight check',
-  goaround: 'go around, going around, balked landing, baulked landing, missed approach, aborted landing, rejected landing',
+  preflight: 'walk around, walkaround, preflight inspection, preflight check',
+  goaround:
+    'go around, going around, balked landing, baulked landing, missed approach, aborted landing, rejected landing',
   abort: 'reject, abandon',
   'abort takeoff': 'rto',
   ditch: 'water landing, landing on water, landing in water, land on water',
@@ -151,8 +161,10 @@ export const SYNONYMS: Record<string, string> = {
   'engine check': 'engine test',
   unintentional: 'inadvertent, accidental, unintended',
   prohibited: 'forbidden, not permitted, not approved, not allowed, not authorized, not authorised',
-  permitted: 'allow, allowable, permissible, approved, authorized, authorised, admissible, certified, certificated',
-  aircraft: 'airplane, aeroplane, plane, helicopter, rotorcraft, glider, sailplane, motorglider, gyroplane',
+  permitted:
+    'allow, allowable, permissible, approved, authorized, authorised, admissible, certified, certificated',
+  aircraft:
+    'airplane, aeroplane, plane, helicopter, rotorcraft, glider, sailplane, motorglider, gyroplane',
   emergency: 'emer, emerg',
   example: 'sample',
   placard: '',
@@ -176,7 +188,7 @@ export const SUBJECTS = `oil fuel coolant gearbox tailrotor rotor brake battery 
   turbine manifold carburetor propeller gear flap airbrake door window canopy cabin cockpit seat crew pilot occupant
   ballast water empty zerofuel ramp taxi nonlifting useful payload unusable reserve stall crosswind tailwind
   headwind wind winch aerotow weaklink hook external autopilot alternator electrical vacuum governor clutch trim
-  test loadfactor distance restart loading starter wing tail storage drop difference horn pump gauge indicator neverexceed roughair maneuver ice apu
+  loadfactor distance restart loading starter wing tail storage drop difference horn pump gauge indicator neverexceed roughair maneuver ice apu
   vne vno va vfe vle vlo vs0 vs1 vx vy vr vmc vmca vmo vyse`;
 
 /** Words that pick one variant of a limit or procedure without changing its subject. */
@@ -209,7 +221,7 @@ export const RIVALS = [
 
 /** What a procedure is about. One that a query does not name marks another procedure. */
 export const EVENTS = `failure fire smoke restart start shutdown runup preflight goaround abort ditch outlanding bailout
-  ice rough overheat precautionary vibration spin leak`;
+  ice rough overheat precautionary vibration spin leak test`;
 
 /** With the events, these show that a query asks what to do, not how much. */
 export const PROCEDURE_WORDS = 'recovery procedure check light emergency forced before after';
