@@ -6,7 +6,7 @@ const OUTSIDE = ['<rootDir>/dist/', '<rootDir>/.cache/'];
 /** Packages that ship only source or ES modules, and so go through Babel. */
 const UNCOMPILED = [
   '(@?react-native|@?expo|@shopify|lucide|standard-navigation)[^/]*',
-  'rettime|until-async|@open-draft|@mswjs',
+  'pretty-bytes|rettime|until-async|@open-draft|@mswjs',
 ].join('|');
 
 function project(displayName, caller, { watchPlugins: _, ...extra }) {

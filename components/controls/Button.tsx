@@ -11,6 +11,9 @@ type Props = {
   onPress: () => void;
   kind?: 'primary' | 'secondary' | 'quiet' | 'paid' | 'paidHint' | 'danger' | 'onGradient';
   icon?: LucideIcon;
+  accessibilityLabel?: string;
+  /** With little padding, for a crowded bar. */
+  isCompact?: boolean;
   disabled?: boolean;
   /** Shows a spinner, and takes no press. */
   busy?: boolean;
@@ -23,6 +26,8 @@ export default function Button({
   onPress,
   kind = 'primary',
   icon: Icon,
+  accessibilityLabel,
+  isCompact,
   disabled,
   busy,
   style,
@@ -40,14 +45,14 @@ export default function Button({
   return (
     <TouchableRipple
       role="button"
-      aria-label={label}
+      aria-label={accessibilityLabel ?? label}
       aria-busy={busy}
       borderless
       disabled={Boolean(disabled) || busy}
       onPress={() => onPress()}
       style={[styles.button, { backgroundColor: fill }, disabled && styles.disabled, style]}
     >
-      <View style={styles.content}>
+      <View style={[styles.content, isCompact && styles.compact]}>
         {busy && <ActivityIndicator aria-hidden color={text} />}
         {!busy && Icon && <Icon size={iconSize.row} color={text} />}
         <Text variant="label" color={text} style={styles.label}>
@@ -68,6 +73,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },
+  compact: { gap: space.xs, paddingHorizontal: space.sm },
   label: { flexShrink: 1, fontWeight: '600', textAlign: 'center' },
   disabled: { opacity: 0.45 },
 });

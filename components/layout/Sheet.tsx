@@ -15,6 +15,7 @@ import { radius, shadow, space, TOUCH_TARGET, usePalette } from '@/lib/theme';
 import { holdSheetOpen } from '@/state/sheetStore';
 
 import Text from './Text';
+import { useSheetKeys } from './useSheetKeys';
 
 type Props = {
   visible?: boolean;
@@ -44,6 +45,7 @@ export default function Sheet({
 }: Props): ReactElement | null {
   const { card } = usePalette();
   const { height } = useWindowDimensions();
+  const ref = useSheetKeys(visible ? onClose : undefined);
   useEffect(() => (visible ? holdSheetOpen() : undefined), [visible]);
   if (!visible) return null;
 
@@ -60,14 +62,23 @@ export default function Sheet({
       >
         <KeyboardAvoidingView behavior="padding" style={[styles.keyboard, { height }]}>
           <SafeAreaView edges={['top']} style={styles.clearance} />
-          <View role="dialog" aria-label={title} style={[styles.sheet, { backgroundColor: card }]}>
+          <View
+            ref={ref}
+            role="dialog"
+            aria-label={title}
+            style={[styles.sheet, { backgroundColor: card }]}
+          >
             <View style={styles.head}>
               <Text role="heading" variant="header" numberOfLines={2} style={styles.title}>
                 {title}
               </Text>
               {onClose && <IconButton icon={X} label="Close" onPress={onClose} />}
             </View>
-            <ScrollView contentContainerStyle={styles.body} keyboardShouldPersistTaps="handled">
+            <ScrollView
+              tabIndex={0}
+              contentContainerStyle={styles.body}
+              keyboardShouldPersistTaps="handled"
+            >
               {children}
             </ScrollView>
             {footer ? <View style={styles.body}>{footer}</View> : null}

@@ -33,7 +33,7 @@ export const lightPalette: Palette = {
   divider: '#E5E7EB',
   desk: '#E5E7EB',
   text: '#1F2937',
-  secondaryText: '#6B7280',
+  secondaryText: '#4B5563',
   hint: '#6B7280',
   action: '#2563EB',
   onAction: '#FFFFFF',

@@ -84,7 +84,7 @@ test('a result opens its page with the passage pinned, and one tap returns', asy
   await type('Search this manual', 'never exceed');
   const [first] = await screen.findAllByTestId('search-result');
   expect(within(first).getAllByTestId('search-highlight')[0]).toHaveTextContent(/Never/);
-  await press(/p\. 8 .*VNE Never exceed speed.163 KIAS/);
+  await act(async () => fireEvent.press(within(first).getByRole('button')));
   await expectPage(8);
   expect(screen.getByTestId('reader-pinned')).toHaveTextContent(/163 KIAS/);
   await press('Return to p. 57');

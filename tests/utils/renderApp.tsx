@@ -12,6 +12,11 @@ export const SAMPLE_TITLE = 'Tern T2 Flight Manual';
 configure({ asyncUtilTimeout: 20_000 });
 process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
 
+// The app goes on by itself between a test's steps, as it does on a phone.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 /** Launches the app. Unlike `renderRouter` it keeps real timers, which extraction and msw need. */
 export function launchApp(url = '/') {
   return render(<ExpoRoot context={getMockContext('./app')} location={url} />);

@@ -2,6 +2,7 @@ import { NewerDatabaseError } from '@/lib/db/migrate';
 import { recoverAtLaunch } from '@/modules/import';
 import { loadLicence } from '@/modules/licence';
 import { loadSettings, useSettings } from '@/state/settingsStore';
+import { showToast } from '@/state/toastStore';
 
 import { claimStorage } from './claimStorage';
 
@@ -18,10 +19,14 @@ export async function launch(): Promise<Launch> {
     return { fault: 'settings' };
   }
   try {
-    await Promise.all([recoverAtLaunch(), loadLicence()]);
+    await recoverAtLaunch();
   } catch (error) {
     return { fault: error instanceof NewerDatabaseError ? 'newerData' : 'storage' };
   }
+  // The manuals matter more than the paid features, so this does not hold the app shut.
+  await loadLicence().catch(() =>
+    showToast('Your purchase could not be read. Restore it with your order code.')
+  );
   // Forgotten until the page has drawn again, so that a file that crashes the viewer cannot loop.
   const reopenId = useSettings.getState().openManualId;
   useSettings.setState({ openManualId: null });

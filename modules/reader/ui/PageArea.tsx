@@ -1,14 +1,12 @@
 import FileX from 'lucide-react-native/icons/file-x';
-import Undo from 'lucide-react-native/icons/undo-2';
 import { type ReactElement, useCallback, useState } from 'react';
 import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
 
-import Button from '@/components/controls/Button';
 import EmptyState from '@/components/feedback/EmptyState';
 import ReadFailure from '@/components/feedback/ReadFailure';
 import { useLoaded } from '@/hooks/useLoaded';
 import { hasManualFile } from '@/lib/files/manualFiles';
-import { radius, shadow, space, usePalette } from '@/lib/theme';
+import { usePalette } from '@/lib/theme';
 import type { Manual } from '@/schemas/manual.schema';
 import { useReader } from '@/state/readerStore';
 import { useSettings } from '@/state/settingsStore';
@@ -21,7 +19,7 @@ type Props = { manual: Manual };
 /** The page, or why it cannot be shown. */
 export default function PageArea({ manual: { id, fileName } }: Props): ReactElement {
   const { desk } = usePalette();
-  const { page, jumpedFrom, arriveAt, returnFromJump } = useReader();
+  const { page, arriveAt } = useReader();
   const [frame, setFrame] = useState<Size>();
   const [failedPage, setFailedPage] = useState<number>();
   const { value: hasFile } = useLoaded(useCallback(() => hasManualFile(fileName), [fileName]));
@@ -64,26 +62,10 @@ export default function PageArea({ manual: { id, fileName } }: Props): ReactElem
           onError={() => setFailedPage(page)}
         />
       )}
-      {jumpedFrom !== null && jumpedFrom !== page && (
-        <Button
-          kind="secondary"
-          icon={Undo}
-          label={`Return to p. ${jumpedFrom}`}
-          onPress={returnFromJump}
-          style={styles.return}
-        />
-      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   area: { flex: 1, overflow: 'hidden' },
-  return: {
-    position: 'absolute',
-    left: space.sm,
-    bottom: space.sm,
-    borderRadius: radius.round,
-    boxShadow: shadow.card,
-  },
 });

@@ -1,9 +1,11 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Undo from 'lucide-react-native/icons/undo-2';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
+import Button from '@/components/controls/Button';
 import IconButton from '@/components/controls/IconButton';
 import Badge from '@/components/feedback/Badge';
 import FieldSheet from '@/components/forms/FieldSheet';
@@ -18,7 +20,7 @@ import { goToPageSchema } from '../logic/goToPage';
 type Props = { manual: Manual };
 
 export default function PageControls({ manual }: Props): ReactElement {
-  const { page, turnTo, jumpTo } = useReader();
+  const { page, jumpedFrom, turnTo, jumpTo, returnFromJump } = useReader();
   const printedNumbers = usePrintedNumbers(manual);
   const [isAsking, setIsAsking] = useState(false);
   const { pageCount } = manual;
@@ -29,6 +31,16 @@ export default function PageControls({ manual }: Props): ReactElement {
 
   return (
     <View style={styles.controls}>
+      {jumpedFrom !== null && jumpedFrom !== page && (
+        <Button
+          kind="quiet"
+          icon={Undo}
+          label={`p. ${jumpedFrom}`}
+          accessibilityLabel={`Return to p. ${jumpedFrom}`}
+          isCompact
+          onPress={returnFromJump}
+        />
+      )}
       <IconButton
         icon={ChevronLeft}
         label="Previous page"
@@ -90,6 +102,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     columnGap: space.sm,
-    paddingHorizontal: space.sm,
   },
 });

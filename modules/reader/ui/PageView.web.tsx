@@ -46,6 +46,7 @@ export default function PageView({
     paint?.(page).then(
       (picture) => {
         if (!isWanted || !scroller.current) return;
+        stage.current?.clear();
         stage.current = stagePicture(scroller.current, picture, `Page ${page}`);
         setDrawnPage(page);
         drawn();
@@ -54,11 +55,17 @@ export default function PageView({
     );
     return () => {
       isWanted = false;
-      // An old page must never stand under a new page's number.
-      stage.current?.clear();
-      stage.current = undefined;
     };
   }, [paint, page]);
+
+  // An old page must never stand under a new page's number.
+  useEffect(
+    () => () => {
+      stage.current?.clear();
+      stage.current = undefined;
+    },
+    [page]
+  );
 
   useEffect(() => {
     if (!scroller.current) return;
@@ -89,6 +96,5 @@ const SCROLLER = {
   overflow: 'auto',
   overscrollBehavior: 'contain',
   scrollbarWidth: 'none',
-  touchAction: 'pan-x pan-y',
   userSelect: 'none',
 } as const;

@@ -10,10 +10,13 @@ type Props = ComponentProps<typeof Text> & { quote: Pick<Quote, 'text' | 'highli
 
 /** Wider than a word space, so that two cells never read as one number. */
 const CELL_GAP = '\u2003';
+/** Where a line must not wrap: after a number or its sign, before the rest of it or its unit. */
+const INSIDE_A_VALUE = /(?<=\d,?) (?=\d{3}|[^\d\s])|(?<=[-+–−]) (?=\d)/g;
 
 export default function QuotedText({ quote, ...rest }: Props): ReactElement {
   const { highlight, text: ink } = usePalette();
-  const text = quote.text.replaceAll('\t', CELL_GAP);
+  // One character for one, so that the highlights keep their places.
+  const text = quote.text.replace(INSIDE_A_VALUE, '\u00A0').replaceAll('\t', CELL_GAP);
   const marked = [styles.match, { backgroundColor: highlight.fill, color: highlight.text }];
   const parts: ReactNode[] = [];
   let shown = 0;

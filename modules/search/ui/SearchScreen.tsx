@@ -69,6 +69,7 @@ export default function SearchScreen({ manual }: Props): ReactElement {
               manualId={id}
               query={reply.query}
               completions={reply.completions}
+              isEmpty={reply.best.length + reply.results.length === 0}
               offersAsk={reply.isWhole && (!reply.completions.length || submitted === reply.query)}
             />
           )}

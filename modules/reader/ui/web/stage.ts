@@ -53,6 +53,8 @@ export function stagePicture(scroller: HTMLElement, picture: Picture, label: str
     timer = window.setTimeout(() => void sharpen(timer).catch(() => undefined), SETTLE_MS);
   };
   const resize = (): void => {
+    // At rest a sideways drag turns the page, so the browser must not take it as Back.
+    scroller.style.touchAction = zoom > 1 ? 'pan-x pan-y' : 'pan-y';
     sheet.style.width = `${picture.width * zoom}px`;
     sheet.style.height = `${picture.height * zoom}px`;
   };
