@@ -1,5 +1,12 @@
 import type { Token } from './tokens';
-import { STOP_WORDS, SYNONYMS } from './vocabulary/words';
+import {
+  EVENTS,
+  NEUTRAL_WORDS,
+  QUALIFIERS,
+  STOP_WORDS,
+  SUBJECTS,
+  SYNONYMS,
+} from './vocabulary/words';
 
 /** What a word or phrase means, whichever way it is spelt, and where it stands in the text. */
 export type Concept = { name: string; start: number; end: number };
@@ -32,17 +39,22 @@ function strip(term: string): string {
   return base === singular ? bare : base.replace(/([gmnpt])\1$/, '$1');
 }
 
-const MAX_REMEMBERED_STEMS = 20_000;
-const stems = new Map<string, string>();
+const MAX_REMEMBERED_WORDS = 20_000;
 
-function stemOf(term: string): string {
-  let stem = stems.get(term);
-  if (stem === undefined) {
-    if (stems.size > MAX_REMEMBERED_STEMS) stems.clear();
-    stems.set(term, (stem = strip(term)));
-  }
-  return stem;
+/** A manual uses the same few thousand words over and over. */
+function remembered<Result>(work: (term: string) => Result): (term: string) => Result {
+  const results = new Map<string, Result>();
+  return (term) => {
+    let result = results.get(term);
+    if (result === undefined) {
+      if (results.size > MAX_REMEMBERED_WORDS) results.clear();
+      results.set(term, (result = work(term)));
+    }
+    return result;
+  };
 }
+
+const stemOf = remembered(strip);
 
 /** By first stem, longest first. */
 const PHRASES = new Map<string, Phrase[]>();
@@ -69,6 +81,35 @@ for (const name of new Set(Object.keys(SYNONYMS).flatMap((meaning) => meaning.sp
 const STOP = new Set(STOP_WORDS.split(/\s+/));
 
 export const isStopWord = (term: string): boolean => STOP.has(term);
+
+const MIN_JOINED_LETTERS = 7;
+const MIN_PART_LETTERS = 4;
+const KNOWN = new Set([
+  ...PHRASES.keys(),
+  ...`${SUBJECTS} ${QUALIFIERS} ${EVENTS} ${NEUTRAL_WORDS}`.split(/\s+/).map(stemOf),
+]);
+
+/** OCR joins words. Where an unknown word is two known ones, this is where they part; else 0. */
+const jointOf = remembered((term): number => {
+  if (term.length < MIN_JOINED_LETTERS || KNOWN.has(stemOf(term))) return 0;
+  for (let at = 2; at < term.length - 1; at += 1) {
+    const parts = [term.slice(0, at), term.slice(at)];
+    if (!parts.every((part) => STOP.has(part) || (part.length > 2 && KNOWN.has(strip(part)))))
+      continue;
+    if (parts.some((part) => part.length >= MIN_PART_LETTERS && !STOP.has(part))) return at;
+  }
+  return 0;
+});
+
+function parted(word: Token): Token | Token[] {
+  const { term, start } = word;
+  const at = jointOf(term);
+  if (!at || word.end - start !== term.length) return word;
+  return [
+    { ...word, term: term.slice(0, at), end: start + at },
+    { ...word, term: term.slice(at), start: start + at },
+  ];
+}
 
 /** One reading of the text: a word split by a line break or by letter-spacing is taken whole. */
 function wordsOf(text: string, tokens: Token[]): Token[] {
@@ -119,7 +160,7 @@ function readConcepts(words: Pick<Token, 'term' | 'start' | 'end'>[], text: stri
 }
 
 export function conceptsOf(text: string, tokens: Token[]): Concept[] {
-  return readConcepts(wordsOf(text, tokens), text);
+  return readConcepts(wordsOf(text, tokens).flatMap(parted), text);
 }
 
 /** The concepts of a phrase from the vocabulary, which needs no normalising. */

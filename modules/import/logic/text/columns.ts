@@ -52,3 +52,31 @@ export function readAcross(drawn: Row[]): Row[] {
     return false;
   });
 }
+
+/** In ems, to either side of the middle of the sheet. */
+const GUTTER = 1;
+const MIN_FACING_FRAGMENTS = 15;
+/** The share of fragments that may stray into the gutter: specks, and a heading or two. */
+const MAX_STRAY_SHARE = 0.02;
+/** A table's right half is figures, where a page has words. */
+const MIN_WORDED_SHARE = 0.5;
+
+/**
+ * A booklet is scanned two pages to a sheet, and OCR may read straight across the fold. This parts
+ * them, the left page first. Any other page comes back whole.
+ */
+export function facingPages(fragments: Piece[], width: number, height: number): Piece[][] {
+  const fold = width / 2;
+  const left = fragments.filter((fragment) => fragment.left < fold);
+  const right = fragments.filter((fragment) => fragment.left >= fold);
+  const strays = fragments.filter(
+    (one) => one.left < fold + one.size * GUTTER && one.right > fold - one.size * GUTTER
+  );
+  const worded = right.filter(({ text }) => /[A-Za-z]{2} [A-Za-z]{2}/.test(text));
+  const isSpread =
+    width > height &&
+    Math.min(left.length, right.length) >= MIN_FACING_FRAGMENTS &&
+    strays.length <= fragments.length * MAX_STRAY_SHARE &&
+    worded.length >= right.length * MIN_WORDED_SHARE;
+  return isSpread ? [left, right] : [fragments];
+}

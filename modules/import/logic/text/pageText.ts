@@ -1,6 +1,6 @@
 import type { PageText } from '@/schemas/page.schema';
 
-import { readAcross } from './columns';
+import { facingPages, readAcross } from './columns';
 import { joinFragments, joinSubscripts } from './fragments';
 import { type LineBox, writeLayout } from './layout';
 import { splitMargins } from './margins';
@@ -32,12 +32,11 @@ export function buildPageText(runs: TextRun[], frame: PageFrame): PageText {
   if (isGarbage(runs)) return NO_TEXT;
   const pieces = joinSubscripts(withoutDoublePrint(withoutChangeBars(placeRuns(runs, frame))));
   const turn = commonest(pieces, (piece) => piece.turn) ?? 0;
-  const height = turn % 2 ? frame.width : frame.height;
-  const { header, body, footer } = splitMargins(
-    readAcross(buildRows(joinFragments(pieces))),
-    turn,
-    height
+  const [width, height] = turn % 2 ? [frame.height, frame.width] : [frame.width, frame.height];
+  const drawn = facingPages(joinFragments(pieces), width, height).flatMap((side) =>
+    readAcross(buildRows(side))
   );
+  const { header, body, footer } = splitMargins(drawn, turn, height);
 
   const rows = [...header, ...body, ...footer];
   const fonts = [

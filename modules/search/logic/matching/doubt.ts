@@ -64,7 +64,10 @@ function valueDoubt(passage: Passage, role: Role, reading: Reading): number {
     const opensRow = firstFit < 0 || at <= firstFit;
     const namings =
       passage.kind === 'row'
-        ? [...innerNamings(words, at, reading), ...(opensRow ? openingNamings(words, at) : [])]
+        ? [
+            ...innerNamings(words, at, reading),
+            ...(opensRow ? openingNamings(words, at, reading) : []),
+          ]
         : [proseNaming(passage.kind, words, at, reading)];
     for (const naming of namings) {
       const wording = naming.doubt + wordingDoubt(passage, naming, value, reading);

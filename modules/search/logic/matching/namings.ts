@@ -12,8 +12,17 @@ const OUT_OF_PLACE = 0.9;
 const NAMELESS = 0.3;
 
 /** A row's first value is named by all the words before it. */
-export function openingNamings(words: string[], at: number): Naming[] {
+export function openingNamings(
+  words: string[],
+  at: number,
+  { required, welcome }: Reading
+): Naming[] {
   const before = words.slice(0, at);
+  // "Oil capacity 8 qt" is complete, whatever else follows on its line.
+  const isAnswered = before.some(
+    (word, place) => before.includes(`#${word}`, place) && !welcome.has(word)
+  );
+  if (isAnswered && before.some((word) => required.includes(word))) return [];
   const naming = { name: before, rest: words.slice(at), doubt: before.length ? 0 : NAMELESS };
   // A row that opens with its value is named by what follows, or else by its heading alone.
   return before.every(isValueWord) ? [{ name: words, rest: [], doubt: 0 }, naming] : [naming];

@@ -100,7 +100,9 @@ export function wordingDoubt(
 ): number {
   const setting = settingOf(passage, naming);
   const { own, said, near, outer } = setting;
-  if (said.some((word) => reading.never.has(word))) return Infinity;
+  // An aside that supplies a wanted word must be taken whole.
+  const isAsideUsed = reading.required.some((word) => own.includes(word) && !said.includes(word));
+  if ((isAsideUsed ? own : said).some((word) => reading.never.has(word))) return Infinity;
 
   // "Maximum landing weight" is a maximum weight, but not the one that MTOW means.
   const isOutdone = (word: string): boolean => !own.includes(word) && hasRival(word, said, reading);

@@ -27,6 +27,10 @@ const CONTENTS_TITLE =
   /^(?:table of )?contents\b|^(?:alphabetical )?index$|list of effective|(?:log|record) of revisions/i;
 const CONTENTS_ENTRY = /[A-Za-z)].*(?:\.{4}|\t)\s*(?:\d{1,2}[A-Z]? ?[-–.] ?)?(\d{1,3})$/;
 const CHAPTER_PAGE = /\.{4} (\d[A-Z]?) ?- ?\d{1,2}$/;
+const NUMBERED_ENTRY = /^\d{1,2}\.\d{1,2}\S*\s[A-Z][A-Za-z].*[^\d,]\d{1,3}$/;
+const MISREAD_ENTRY = /(?:\.{3}|[.ceso]{8})\W*(?:\d-\d{1,2})?$/;
+const CONTENTS_SHARE = 0.4;
+const RISING_SHARE = 0.8;
 const MIN_CONTENTS_ENTRIES = 4;
 
 /** Dot leaders also carry limits, so a contents page is known by page numbers that keep rising. */
@@ -41,13 +45,19 @@ export function isContents({ header, body }: PageLines): boolean {
     [...header, ...body.slice(0, 4)].some(({ text }) => CONTENTS_TITLE.test(text))
   )
     return true;
+  // OCR makes letters of the leaders, and may lose the page numbers, but the list is still plain.
+  const titles = body.filter(
+    ({ text }) => NUMBERED_ENTRY.test(text) || MISREAD_ENTRY.test(text)
+  ).length;
+  if (titles >= Math.max(2 * MIN_CONTENTS_ENTRIES, body.length * CONTENTS_SHARE)) return true;
   const chapters = new Set(body.flatMap(({ text }) => CHAPTER_PAGE.exec(text)?.[1] ?? []));
   const isOneChapter =
     chapters.size === 1 && body.filter(({ text }) => CHAPTER_PAGE.test(text)).length > 2;
   const rising = pages.filter((page, index) => page >= (pages[index - 1] ?? 0)).length;
   return (
-    (isOneChapter || pages.length >= Math.max(MIN_CONTENTS_ENTRIES, body.length * 0.4)) &&
-    rising >= pages.length * 0.8
+    (isOneChapter ||
+      pages.length >= Math.max(MIN_CONTENTS_ENTRIES, body.length * CONTENTS_SHARE)) &&
+    rising >= pages.length * RISING_SHARE
   );
 }
 

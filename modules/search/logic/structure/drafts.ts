@@ -17,7 +17,7 @@ const BRANCH = /^\W*(?:if|when|once)\b/i;
 const SECOND_TITLE = /(?<=\w \w+) (?:\/|or) (?=\w+ \w)/i;
 const CHECKLIST_LINE = /\.{4} \D|\t[-–]? ?[A-Z]{2}/;
 
-const CHART_AXIS = /(?:\t-?\d+0){5}/;
+const CHART_AXIS = /(?:\s-?\d+0\b){5}/;
 /** The weights on a loading form are someone's load, not limits. */
 const LOADING_FORM = /\b(?:arm|moment)\b/i;
 const VALUE_CELL = /(?:\t|\.{4}|[:=–-] )\W{0,4}\d/;
@@ -36,6 +36,8 @@ export const blockWords = (text: string, block: Block, span: Span = spanOf(block
   wordsIn(text, wordsOf(block), span);
 
 function whatOpens(following: Block[]): Passage['opens'] {
+  if (following.length >= 3 && following.slice(0, 3).every(({ kind }) => kind === 'heading'))
+    return 'nothing';
   const steps = following.filter(
     ({ lines: [line] }) => line.isItem || CHECKLIST_LINE.test(line.text)
   );

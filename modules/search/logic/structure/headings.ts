@@ -30,6 +30,17 @@ const isCapitals = (text: string): boolean =>
 const isTitleCase = (text: string): boolean =>
   /[A-Z][a-z]+ .*[A-Z][a-z]{2}/.test(text) && !/ [a-z]{7}| [a-z]{2,} [a-z]{4}/.test(text);
 
+/** With space above and below, as a title has even where OCR has lost its bold type. */
+const standsAlone = (
+  line: ReadLine,
+  previous: ReadLine | undefined,
+  next: ReadLine | undefined
+): boolean =>
+  !!next &&
+  next.top > line.bottom &&
+  !follows(line, next) &&
+  !(previous && follows(previous, line));
+
 function emphasisOf(line: ReadLine): number {
   return (
     (isCapitals(line.text) ? 2 : 0) +
@@ -76,6 +87,7 @@ export function isHeading(
     return !(line.isItem && /^\d/.test(text) && previous?.isItem && follows(previous, line));
   if (isTitleCase(text) && next && !(previous && follows(previous, line))) return true;
   if (line.isProse) return false;
+  if (!line.isItem && standsAlone(line, previous, next)) return true;
   if (text.endsWith(':')) return true;
   if (length > MAX_LABEL_WORDS) return false;
   // A short line left alone at the foot of a page heads the next one.

@@ -9,6 +9,8 @@ export const isValueWord = (word: string): boolean => word.startsWith(VALUE_SIGN
 
 const GRADE = /^(?:\d{2,3}ll|ul\d\d|avgas?|mogas?|en228|ron|aki|sae|jp\d?|jet|api|\d+w\d+|mil)$/;
 const OCTANE_PAIR = /^(?:80\/87|91\/9[68]|100\/130)\b/;
+/** What OCR makes of a row of dots. */
+const MISREAD_LEADER = /^(?:e+|ss|[ces]{4,})$/;
 const NUMBER_WORD = /^(?:one|two|thre|four|five|six|seven|eight|nine|ten|twelv)$/;
 const LOOK_BACK = 14;
 const LOOK_AHEAD = 24;
@@ -19,7 +21,7 @@ const REFERENCE =
   /\b(?:page|section|chapter|para(?:graph)?|figure|fig|table|see|rev|no|item|step)\.? $|[A-Za-z]-$/i;
 /** "Reduce the speed by 5 knots" gives a change, not a speed. */
 const CHANGE =
-  /\b(?:by|increased?|decreased?|reduced?|add|every|each|per)\s(?:about |approx\S* )?$/i;
+  /\b(?:by|increased?|decreased?|reduced?|add|subtract|every|each|per)\s(?:about |approx\S* )?$/i;
 /** "Over a 50 ft obstacle" names a distance, and is not one. */
 const OBSTACLE = /^\.?\)?(?:\s\(\d+ ?\w+\))?\s(?:obs|barrier|screen)/i;
 /** "Best rate of climb at 10,000 ft .... 72 KIAS" states no altitude. */
@@ -65,7 +67,7 @@ export function markValues(text: string, concepts: Concept[]): Concept[] {
   let readTo = 0;
   for (const concept of concepts) {
     const { name, start } = concept;
-    if (start < readTo) continue;
+    if (start < readTo || MISREAD_LEADER.test(name)) continue;
     if (
       GRADE.test(name) ||
       (text.charAt(concept.end) === '/' && OCTANE_PAIR.test(text.slice(start, start + 8)))

@@ -193,7 +193,7 @@ export const TOPICS: Topic[] = [
   // Weights and balance
   {
     asked: 'takeoff weight, gross weight, maximum gross, maximum weight, weight limit',
-    stated: 'maximum takeoff weight, gross weight, maximum weight, ~takeoff weight, ~weight limit',
+    stated: 'maximum takeoff weight, gross weight, ~maximum weight, ~takeoff weight, ~weight limit',
     measures: weight,
     never:
       'baggage empty fuel pilot seat cockpit crew occupant compartment nonlifting ramp zerofuel hook',

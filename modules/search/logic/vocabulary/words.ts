@@ -221,7 +221,7 @@ export const RIVALS = [
 
 /** What a procedure is about. One that a query does not name marks another procedure. */
 export const EVENTS = `failure fire smoke restart start shutdown runup preflight goaround abort ditch outlanding bailout
-  ice rough overheat precautionary vibration spin leak test`;
+  ice rough overheat precautionary vibration spin leak test practice simulate`;
 
 /** With the events, these show that a query asks what to do, not how much. */
 export const PROCEDURE_WORDS = 'recovery procedure check light emergency forced before after';
