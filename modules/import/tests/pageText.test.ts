@@ -147,3 +147,12 @@ test('no word is lost or repeated, wherever the words stand', () => {
     { seed: 1, numRuns: 200 }
   );
 });
+
+test('two facing pages that OCR read straight across are parted', () => {
+  const runs = Array.from({ length: 20 }, (_, line) => [
+    textRun('on the left', 40, 200 + line * 12),
+    textRun('on the right', 560, 200 + line * 12),
+  ]);
+  const { text } = buildPageText(runs.flat(), { ...UPRIGHT, width: 1000 });
+  expect(text).toBe(`${'on the left\n'.repeat(20)}${'on the right\n'.repeat(20)}`.trim());
+});

@@ -165,3 +165,29 @@ test('a landing weight never stands in for a take-off weight', async () => {
   const manual = await searchIn('^ Flight Manual|Limitations\nMaximum landing weight|870 kg');
   expect(await cardsFor('mtow', manual)).toEqual([]);
 });
+
+describe('after OCR', () => {
+  test('words that have run together are still understood', async () => {
+    const [card] = await cardsFor(
+      'useful load',
+      await searchIn('USEFULLOAD ........ ee eee|610 lbs')
+    );
+    expect(card?.highlights).toEqual([[0, 10]]);
+  });
+
+  test('a contents page with misread leaders states nothing', async () => {
+    const entries = Array.from(
+      { length: 9 },
+      (_, at) => `5.${at} Maximum crosswind ..cceecee|${40 - at}`
+    );
+    expect(await cardsFor('crosswind', await searchIn(entries.join('\n')))).toEqual([]);
+  });
+});
+
+test('a list of supplements at the front does not make the manual one', async () => {
+  const manual = await searchIn(
+    '^ Flight Manual|List of Supplements\nNone so far',
+    'Never exceed speed|150 kt'
+  );
+  expect(await cardsFor('vne', manual)).toMatchObject([{ page: 2, isSupplement: false }]);
+});

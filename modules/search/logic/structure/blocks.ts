@@ -8,15 +8,20 @@ export type Block = {
   lines: [ReadLine, ...ReadLine[]];
 };
 
+const lastOf = (lines: Block['lines']): ReadLine => lines[lines.length - 1] ?? lines[0];
+
 export const spanOf = ({ lines }: Block): Span => ({
   start: lines[0].start,
-  end: (lines[lines.length - 1] ?? lines[0]).end,
+  end: lastOf(lines).end,
 });
 
 /** In ems: a line that starts this far in stands under the row's values, not under its name. */
 const UNDER_VALUES = 3.5;
-const MAX_NAME_LINES = 4;
 const HANGING = 0.4;
+const ROW_LEADING = 2.6;
+const ENDS_IN_VALUE = /(?:\t|\.{4} )[-+−]?\d[^a-z]*(?:[a-z/]{1,5}\W*)?$/;
+const VARIANT = /^(?:if|with|without|at|above|below|\()/;
+const MAX_NAME_LINES = 4;
 const RUNS_ON = /^(?:[a-z]{2}|\(|\.{4})/;
 /** A name and its setting, or a cell that holds a sentence. */
 const NOT_COLUMN_HEADS = /:\t|:$|\t[:-]|\t[^\t]{24,}[a-z]\.(?:\s|$)/;
@@ -29,16 +34,19 @@ const runsOn = (line: ReadLine): boolean =>
   !line.isItem && !SYMBOL.test(line.text) && RUNS_ON.test(line.text);
 const cellCount = (line: ReadLine): number => line.text.split('\t').length;
 
+/** A long name may read like a sentence until its last line brings the value. */
+const endsInValue = ({ lines }: Block): boolean =>
+  lines.length <= MAX_NAME_LINES && ENDS_IN_VALUE.test(lastOf(lines).text);
+
 /** A name that wraps, with its value on the last line. */
 function wrapsInto(
   line: ReadLine,
   next: ReadLine | undefined,
   after: ReadLine | undefined
 ): boolean {
-  if (next && /\([^)]*$/.test(line.text) && /^[^(]*\)/.test(`${next.text} ${after?.text}`))
-    return !line.isProse;
-  if (!next || line.hasCells || line.depth || line.isProse || next.isProse || next.isItem)
-    return false;
+  if (!next || line.isProse) return false;
+  if (/\([^)]*$/.test(line.text) && /^[^(]*\)/.test(next.text + (after?.text ?? ''))) return true;
+  if (line.hasCells || line.depth || next.isProse || next.isItem) return false;
   if (!follows(line, next) || line.text.endsWith(':') || line.font !== next.font) return false;
   if (LEFT_OPEN.test(line.text) || runsOn(next)) return next.hasCells || !!after?.hasCells;
   const offset = indent(line, next);
@@ -49,84 +57,67 @@ function wrapsInto(
 /** A second unit, a qualifier or another variant, set under the row. */
 function continuesRow({ lines }: Block, line: ReadLine): boolean {
   const [first] = lines;
-  const last = lines[lines.length - 1] ?? first;
-  if (line.depth || line.top < last.bottom || line.top - last.bottom > last.size * 2.6)
-    return false;
-  if (
-    last.text.endsWith('....') ||
-    (!last.hasValue && / [-–]$/.test(last.text)) ||
-    line.text.startsWith('....')
-  )
-    return true;
-  if (indent(first, line) > UNDER_VALUES && first.hasCells)
+  const last = lastOf(lines);
+  const gap = line.top - last.bottom;
+  if (line.depth || gap < 0 || gap > last.size * ROW_LEADING) return false;
+  const isLeftOpen = last.text.endsWith('....') || (!last.hasValue && / [-–]$/.test(last.text));
+  if (isLeftOpen || line.text.startsWith('....')) return true;
+  if (indent(first, line) > UNDER_VALUES && first.hasCells) {
     return (line.hasValue && !line.isProse) || (follows(last, line) && line.font === last.font);
-  return (
-    follows(last, line) &&
-    runsOn(line) &&
-    (!line.hasCells || !last.hasValue || /^(?:if|with|without|at|above|below|\()/.test(line.text))
-  );
+  }
+  const isOwnRow = line.hasCells && last.hasValue && !VARIANT.test(line.text);
+  return follows(last, line) && runsOn(line) && !isOwnRow;
 }
 
-function continuesProse({ lines }: Block, line: ReadLine): boolean {
-  const last = lines[lines.length - 1] ?? lines[0];
-  if (line.isItem || line.depth || !follows(last, line) || endsInCells({ kind: 'prose', lines }))
-    return false;
+function continuesProse(block: Block, line: ReadLine, kind: Block['kind']): boolean {
+  const [first] = block.lines;
+  const last = lastOf(block.lines);
+  if (line.isItem || line.depth || !follows(last, line) || endsInValue(block)) return false;
+  const standsOut =
+    line.font !== first.font || line.size > first.size + 1 || !/[a-z]/.test(line.text);
+  if (kind === 'heading' && standsOut) return false;
   return line.isProse || runsOn(line) || (!line.hasCells && !/[.:!]$/.test(last.text));
 }
 
-function isColumnHeads(line: ReadLine, next: ReadLine | undefined): boolean {
-  if (
-    line.isItem ||
-    line.depth ||
-    line.isProse ||
-    !next ||
-    cellCount(line) < 2 ||
-    cellCount(next) < 2
-  )
+function isColumnHeads(
+  line: ReadLine,
+  next: ReadLine | undefined,
+  open: Block | undefined
+): boolean {
+  if (line.isItem || line.depth || line.isProse) return false;
+  if (!next || cellCount(line) < 2 || cellCount(next) < 2) return false;
+  // A row with no number in it, in the middle of a table, is still a row.
+  const above = open?.kind === 'row' ? lastOf(open.lines) : undefined;
+  if (above?.hasValue && above.hasCells && above.font === line.font && follows(above, line))
     return false;
   if (MANY_HEADS.test(line.text)) return true;
-  if (line.hasValue)
-    return line.font > 0 && cellCount(line) > 2 && (next.font === 0 || !next.hasValue);
-  return !NOT_COLUMN_HEADS.test(line.text);
+  if (!line.hasValue) return !NOT_COLUMN_HEADS.test(line.text);
+  return line.font > 0 && cellCount(line) > 2 && (next.font === 0 || !next.hasValue);
 }
 
-const endsInCells = ({ lines }: Block): boolean =>
-  lines.length <= MAX_NAME_LINES &&
-  /(?:\t|\.{4} )[-+−]?\d[^a-z]*(?:[a-z/]{1,5}\W*)?$/.test(lines[lines.length - 1]?.text ?? '');
+function continues(open: Block, line: ReadLine, kind: Block['kind']): boolean {
+  if (open.kind === 'row') return continuesRow(open, line);
+  if (open.kind === 'prose') return continuesProse(open, line, kind);
+  return open.kind === 'columns' && kind === 'columns' && (!line.hasValue || line.font > 0);
+}
 
 export function blocksOf(lines: ReadLine[]): Block[] {
   const blocks: Block[] = [];
-  let isWrapping = false;
+  let wasWrapping = false;
   lines.forEach((line, index) => {
     const open = blocks[blocks.length - 1];
     const next = lines[index + 1];
-    const wasWrapping = isWrapping;
-    isWrapping = wrapsInto(line, next, lines[index + 2]);
-    const heads = !isWrapping && isHeading(line, lines[index - 1], next);
-    const isSetOff =
-      heads &&
-      (line.font !== open?.lines[0].font ||
-        line.size > open.lines[0].size + 1 ||
-        !/[a-z]/.test(line.text));
-    const previous = lines[index - 1];
-    const isInTable =
-      open?.kind === 'row' &&
-      previous?.hasValue &&
-      previous.hasCells &&
-      previous.font === line.font &&
-      follows(previous, line);
-    const isColumns = !isInTable && isColumnHeads(line, next);
-    const continues =
-      (open?.kind === 'row' && (wasWrapping || continuesRow(open, line))) ||
-      (open?.kind === 'prose' && !isSetOff && continuesProse(open, line)) ||
-      (open?.kind === 'columns' && isColumns && (!line.hasValue || line.font > 0));
-    if (open && continues) open.lines.push(line);
-    else if (isColumns) blocks.push({ kind: 'columns', lines: [line] });
-    else if (heads) blocks.push({ kind: 'heading', lines: [line] });
-    else blocks.push({ kind: line.isProse ? 'prose' : 'row', lines: [line] });
+    const isWrapping = wrapsInto(line, next, lines[index + 2]);
+    let kind: Block['kind'] = line.isProse ? 'prose' : 'row';
+    if (isColumnHeads(line, next, open)) kind = 'columns';
+    else if (!isWrapping && isHeading(line, lines[index - 1], next)) kind = 'heading';
+
+    if (open && ((open.kind === 'row' && wasWrapping) || continues(open, line, kind)))
+      open.lines.push(line);
+    else blocks.push({ kind, lines: [line] });
+    wasWrapping = isWrapping;
   });
-  // A long name may read like a sentence until its last line brings the value.
   return blocks.map((block) =>
-    block.kind === 'prose' && endsInCells(block) ? { ...block, kind: 'row' } : block
+    block.kind === 'prose' && endsInValue(block) ? { ...block, kind: 'row' } : block
   );
 }

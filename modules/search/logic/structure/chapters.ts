@@ -4,108 +4,78 @@ import { largeTypeFrom } from './lines';
 
 export type Role = 'limitations' | 'emergency' | 'normal' | 'performance' | 'general' | 'other';
 
-export type Chapter = { role: Role; isSupplement: boolean };
+export type Chapter = {
+  role: Role;
+  isSupplement: boolean;
+  /** The chapter of supplements has opened, and its parts repeat the manual's own chapter titles. */
+  inSupplements?: boolean;
+  /** What the running header names. */
+  runningRole?: Role;
+};
 
 /** Chapters are known by title, since older and light-sport manuals number them differently. */
 const TITLES: [Role, RegExp][] = [
   ['limitations', /limitations?\b|operating limits/i],
   ['emergency', /emergenc|abnormal|malfunction/i],
-  ['normal', /normal (?:operati|proc)|operating (?:instructions|procedures|check)|normal check/i],
+  ['normal', /normal (?:operati|proc|check)|operating (?:instructions|procedures|check)/i],
   ['performance', /performance|operational data/i],
-  [
-    'other',
-    /(?:weight|mass) (?:and|&) balance|description|systems|handling|servic|maintenance|equipment list|design info|safety (?:tips|info)/i,
-  ],
+  ['other', /(?:weight|mass) (?:and|&) balance|description|systems|design info/i],
+  ['other', /handling|servic|maintenance|equipment list|safety (?:tips|info)/i],
   ['general', /\bgeneral\b|specification|technical data/i],
 ];
-const CHAPTER_NUMBER =
-  /^(?:(?:section|chapter|part) ?[\divx]{1,4}[A-Z]?\b|\d{1,2}\.?0?\s)[\s.:–-]*/i;
+/** Titles that need no "Section" before them. */
+const PLAIN_TITLE =
+  /^(?:(?:operating )?limitations|(?:abnormal and )?(?:emergency|normal|abnormal) (?:procedures|checklists?)|emergencies|performance|supplements?)$/i;
+const CHAPTER_WORD = /^(?:section|chapter|part) ?[\divx]{1,4}[A-Z]?\b[\s.:–-]*/i;
+const CHAPTER_NUMBER = /^\d{1,2}\.?0?\s[\s.:–-]*/;
 const SUPPLEMENT = /\bsupplements?\b/i;
-const MAX_TITLE_CHARS = 48;
-
-const CONTENTS_TITLE =
-  /^(?:table of )?contents\b|^(?:alphabetical )?index$|list of effective|(?:log|record) of revisions/i;
-const CONTENTS_ENTRY = /[A-Za-z)].*(?:\.{4}|\t)\s*(?:\d{1,2}[A-Z]? ?[-–.] ?)?(\d{1,3})$/;
-const CHAPTER_PAGE = /\.{4} (\d[A-Z]?) ?- ?\d{1,2}$/;
-const NUMBERED_ENTRY = /^\d{1,2}\.\d{1,2}\S*\s[A-Z][A-Za-z].*[^\d,]\d{1,3}$/;
-const MISREAD_ENTRY = /(?:\.{3}|[.ceso]{8})\W*(?:\d-\d{1,2})?$/;
-const CONTENTS_SHARE = 0.4;
-const RISING_SHARE = 0.8;
-const MIN_CONTENTS_ENTRIES = 4;
-
-/** Dot leaders also carry limits, so a contents page is known by page numbers that keep rising. */
-export function isContents({ header, body }: PageLines): boolean {
-  const pages = body.flatMap(({ text }) => {
-    const page =
-      /\d$/.test(text) && !/\t\d.*\t/.test(text) ? CONTENTS_ENTRY.exec(text)?.[1] : undefined;
-    return page ? [Number(page)] : [];
-  });
-  if (
-    pages.length &&
-    [...header, ...body.slice(0, 4)].some(({ text }) => CONTENTS_TITLE.test(text))
-  )
-    return true;
-  // OCR makes letters of the leaders, and may lose the page numbers, but the list is still plain.
-  const titles = body.filter(
-    ({ text }) => NUMBERED_ENTRY.test(text) || MISREAD_ENTRY.test(text)
-  ).length;
-  if (titles >= Math.max(2 * MIN_CONTENTS_ENTRIES, body.length * CONTENTS_SHARE)) return true;
-  const chapters = new Set(body.flatMap(({ text }) => CHAPTER_PAGE.exec(text)?.[1] ?? []));
-  const isOneChapter =
-    chapters.size === 1 && body.filter(({ text }) => CHAPTER_PAGE.test(text)).length > 2;
-  const rising = pages.filter((page, index) => page >= (pages[index - 1] ?? 0)).length;
-  return (
-    (isOneChapter ||
-      pages.length >= Math.max(MIN_CONTENTS_ENTRIES, body.length * CONTENTS_SHARE)) &&
-    rising >= pages.length * RISING_SHARE
-  );
-}
-
-const FRONT_PAGE_NUMBER = /(?:^|\t|[Pp]age )(?:0 ?- ?\d+|[ivx]{1,5})(?:\t|$)/;
-
-export const isFrontMatter = ({ header, footer }: PageLines): boolean =>
-  [...header, ...footer].some(({ text }) => FRONT_PAGE_NUMBER.test(text));
-
-const CHART_SHARE = 0.25;
-
-/** A chart or a drawing: many of its lines are the figures on an axis, or scraps of a label. */
-export function isChart({ body }: PageLines): boolean {
-  return (
-    body.filter(({ text }) => !/[A-Za-z]{3}/.test(text)).length > body.length * CHART_SHARE + 2
-  );
-}
+const MAX_TITLE_CHARS = 60;
+const HEAD_LINES = 3;
+/** A page that has more titles than this lists chapters, and opens none. */
+const MAX_TITLES = 2;
 
 const roleOf = (title: string): Role | undefined =>
   TITLES.find(([, pattern]) => pattern.test(title))?.[0];
 
-/** A chapter's title: numbered as one, or in large type at the head of the page. */
+/** A chapter's title: numbered as one, or standing out at the head of the page. */
 function titleAt(lines: Line[], index: number, largeSize: number): string | undefined {
   const line = lines[index];
-  if (!line || line.text.length > MAX_TITLE_CHARS + 12 || /[a-z]\.$|\.{4}/.test(line.text))
+  if (!line || line.text.length > MAX_TITLE_CHARS || /[a-z]\.$|\.{4}/.test(line.text))
     return undefined;
-  const number = CHAPTER_NUMBER.exec(line.text)?.[0];
-  const isSetOff = line.size > largeSize || !/[a-z]/.test(line.text);
-  if (number && (/^\D/.test(number) ? isSetOff || line.font > 0 : isSetOff && index < 3)) {
-    return line.text.slice(number.length) || lines[index + 1]?.text.slice(0, MAX_TITLE_CHARS);
+  const isLarge = line.size > largeSize || !/[a-z]/.test(line.text);
+  if (!isLarge && line.font === 0) return undefined;
+  if (CHAPTER_WORD.test(line.text)) {
+    return line.text.replace(CHAPTER_WORD, '') || lines[index + 1]?.text.slice(0, MAX_TITLE_CHARS);
   }
-  const isBareTitle =
-    /^(?:(?:operating )?limitations|(?:abnormal and )?(?:emergency|normal|abnormal) (?:procedures|checklists?)|emergencies|performance|supplements?)$/i;
-  return isSetOff && index < 3 && isBareTitle.test(line.text) ? line.text : undefined;
+  const title = line.text.replace(CHAPTER_NUMBER, '');
+  // Every chapter may open with "1. General".
+  if (roleOf(title) === 'general') return undefined;
+  const signs = [title !== line.text, PLAIN_TITLE.test(title), isLarge && index < HEAD_LINES];
+  return signs.filter(Boolean).length >= 2 ? title : undefined;
 }
 
-/** The chapter that a page is in: by its running header, by a title on it, or else the last page's. */
+/** The chapter that a page is in: by a title on it, by its running lines, or else the last page's. */
 export function chapterOf({ header, body, footer }: PageLines, previous: Chapter): Chapter {
   const largeSize = largeTypeFrom(body);
-  const titles = body.flatMap((_, index) => titleAt(body, index, largeSize) ?? []);
-  const running = header.map(({ text }) => text).join(' ');
-  // A page that lists several chapters opens none of them, unless it is a supplement's short run.
-  const title = titles.length <= 2 || previous.isSupplement ? titles.find(roleOf) : undefined;
-  const inMargin = [...header, ...footer].some(({ text }) => SUPPLEMENT.test(text));
+  const found = body.flatMap((_, index) => titleAt(body, index, largeSize) ?? []);
+  const titles = found.length <= MAX_TITLES || previous.isSupplement ? found : [];
+  const running = [...header, ...footer.filter(({ text }) => CHAPTER_WORD.test(text))];
+  const runningRole = roleOf(running.map(({ text }) => text).join(' '));
+  // "General" or "Systems" on every page may be no more than the maker's name.
+  const isVague = runningRole === 'general' || runningRole === 'other';
+  const isStale = isVague && runningRole === previous.runningRole;
+
   const opensSupplements =
-    titles.length <= 2 && previous.role !== 'general' && titles.some((one) => SUPPLEMENT.test(one));
-  const headerRole = roleOf(running);
+    previous.role !== 'general' && titles.some((title) => SUPPLEMENT.test(title));
+  const inSupplements = opensSupplements || (!!previous.inSupplements && (!runningRole || isStale));
+  const titled = titles.map(roleOf).find(Boolean);
+  const carried = opensSupplements ? 'other' : previous.role;
   return {
-    role: roleOf(title ?? '') ?? headerRole ?? (opensSupplements ? 'other' : previous.role),
-    isSupplement: inMargin || opensSupplements || (previous.isSupplement && !headerRole),
+    role: isVague
+      ? (titled ?? (isStale ? carried : runningRole))
+      : (runningRole ?? titled ?? carried),
+    isSupplement: inSupplements || [...header, ...footer].some(({ text }) => SUPPLEMENT.test(text)),
+    inSupplements,
+    runningRole,
   };
 }

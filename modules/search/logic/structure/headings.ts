@@ -19,10 +19,19 @@ export type Heading = {
 const MAX_HEADING_WORDS = 12;
 const MAX_LABEL_WORDS = 6;
 const SIZE_STEP = 1.12;
+/** In ems. */
 const INDENT = 0.45;
+const TITLE_SPACE = 1.5;
 const CALLOUT =
   /^\W*(?:notes?|caution|warning|important|attention|end of|continued|land (?:as soon|immediately)|intentionally|figure|fig\b)(?!.{0,16}\b(?:lights|lamps|messages|annunciat)|\s(?:light|lamp))/i;
 const UNFINISHED = /[,;-]$|\b(?:the|of|and|or|to|for|with|at|in|by|is|are)$/;
+
+const OPENS_TITLE = /^(?:\W{1,2}|\(?\w{1,3}[.)]\s+|\d[\w.-]*\s+(?=[A-Z]{4}))?[A-ZÀ-ÞА-Я]/;
+const SENTENCE = /[a-zа-я]{2}[.!]$/;
+/** "Throttle - idle". */
+const SETTING = /\s[-–]\s?[a-z]/;
+/** "Power failure above 500 feet" is a title, though it ends in a value. */
+const BOUNDED_CASE = /\b(?:failure|loss|fire)\b.*\b(?:below|above|between|over|under)\b/i;
 
 const isCapitals = (text: string): boolean =>
   /[A-Z]{3}/.test(text) && !/[a-z]{2}/.test(text.replace(/\(.*/, ''));
@@ -31,15 +40,14 @@ const isTitleCase = (text: string): boolean =>
   /[A-Z][a-z]+ .*[A-Z][a-z]{2}/.test(text) && !/ [a-z]{7}| [a-z]{2,} [a-z]{4}/.test(text);
 
 /** With space above and below, as a title has even where OCR has lost its bold type. */
-const standsAlone = (
+function standsAlone(
   line: ReadLine,
   previous: ReadLine | undefined,
   next: ReadLine | undefined
-): boolean =>
-  !!next &&
-  next.top > line.bottom &&
-  !follows(line, next) &&
-  !(previous && follows(previous, line));
+): boolean {
+  const isSpaced = !!next && next.top - line.bottom > line.size * TITLE_SPACE;
+  return isSpaced && !line.isItem && !line.isProse && !(previous && follows(previous, line));
+}
 
 function emphasisOf(line: ReadLine): number {
   return (
@@ -49,53 +57,54 @@ function emphasisOf(line: ReadLine): number {
   );
 }
 
+/** What no heading is: a callout, a table's row, the middle of a sentence, or a stated value. */
+function isRuledOut(line: ReadLine, next: ReadLine | undefined): boolean {
+  const { text, words, hasCells, hasValue } = line;
+  if (hasCells && (!isCapitals(text) || hasValue || text.split('\t').length > 2)) return true;
+  if (!OPENS_TITLE.test(text) || UNFINISHED.test(text) || SENTENCE.test(text)) return true;
+  if (next && follows(line, next)) {
+    const runsOn = /^[a-z]{2,}\s/.test(next.text) && !next.hasValue;
+    if (runsOn || (line.isProse && !isCapitals(text) && next.font === line.font)) return true;
+  }
+  const statesValue = isValueWord(words[words.length - 1]?.name ?? '') && !BOUNDED_CASE.test(text);
+  return hasValue && statesValue;
+}
+
+/** A line in the body's own type is a heading only by its shape, or by what it introduces. */
+function isPlainHeading(
+  line: ReadLine,
+  previous: ReadLine | undefined,
+  next: ReadLine | undefined
+): boolean {
+  const { text } = line;
+  if (standsAlone(line, previous, next)) return !line.hasValue || BOUNDED_CASE.test(text);
+  if (line.hasValue || SETTING.test(text)) return false;
+  const opensBlock = !(previous && follows(previous, line));
+  if (isTitleCase(text) && next && opensBlock) return true;
+  if (line.isProse) return false;
+  if (text.endsWith(':')) return true;
+  if (text.split(/\s/).length > MAX_LABEL_WORDS) return false;
+  // A short line left alone at the foot of a page heads the next one.
+  if (!next) return !!previous && opensBlock;
+  if (line.isItem) return next.hasValue && !next.isItem;
+  return (next.hasValue && !next.isProse) || /^1[.)]\s/.test(next.text);
+}
+
 export function isHeading(
   line: ReadLine,
   previous: ReadLine | undefined,
   next: ReadLine | undefined
 ): boolean {
-  const { text, words, depth } = line;
-  const length = text.split(/\s/).length;
-  if (!words.length || length > MAX_HEADING_WORDS || CALLOUT.test(text) || text.includes('....'))
-    return false;
+  const { text } = line;
+  if (!line.words.length || text.split(/\s/).length > MAX_HEADING_WORDS) return false;
+  if (CALLOUT.test(text) || text.includes('...')) return false;
+  if (line.depth) return !line.hasCells || !line.hasValue;
   // A label in a drawing has nothing set under it, though the PDF draws it after the body.
-  if (previous && line.top < previous.top && (!next || next.top < line.top) && !depth) return false;
-  if (depth) return !line.hasCells || !line.hasValue;
-  if (line.hasCells && !isCapitals(text)) return false;
-  if (
-    !/^(?:\W{1,2}|\(?\w{1,3}[.)]\s+|\d[\w.-]*\s+(?=[A-Z]{4}))?[A-ZÀ-ÞА-Я]/.test(text) ||
-    UNFINISHED.test(text)
-  )
-    return false;
-  if (/[a-zа-я]{2}[.!]$/.test(text) || (/\s[-–]\s?[a-z]/.test(text) && line.font === 0))
-    return false;
-
-  const isSetOff = line.isSetOff || isCapitals(text);
-  const endsInValue = isValueWord(words[words.length - 1]?.name ?? '');
-  if (
-    line.hasValue &&
-    (!isSetOff ||
-      line.hasCells ||
-      (endsInValue && !/\b(?:below|above|between|over|under)\b/i.test(text)))
-  )
-    return false;
-  if (line.hasCells && text.split('\t').length > 2) return false;
-  if (next && /^[a-z]{2,}\s/.test(next.text) && follows(line, next) && !next.hasValue) return false;
-  if (line.isProse && !isCapitals(text) && next?.font === line.font && follows(line, next))
-    return false;
-  if (isSetOff)
-    return !(line.isItem && /^\d/.test(text) && previous?.isItem && follows(previous, line));
-  if (isTitleCase(text) && next && !(previous && follows(previous, line))) return true;
-  if (line.isProse) return false;
-  if (!line.isItem && standsAlone(line, previous, next)) return true;
-  if (text.endsWith(':')) return true;
-  if (length > MAX_LABEL_WORDS) return false;
-  // A short line left alone at the foot of a page heads the next one.
-  if (!next) return !!previous && !follows(previous, line);
-  // A plain line heads what follows only if that is a value, or a list that it is no part of.
-  return line.isItem
-    ? next.hasValue && !next.isItem
-    : (next.hasValue && !next.isProse) || /^1[.)]\s/.test(next.text);
+  const floats = previous && line.top < previous.top && (!next || next.top < line.top);
+  if (floats || isRuledOut(line, next)) return false;
+  if (!line.isSetOff && !isCapitals(text)) return isPlainHeading(line, previous, next);
+  const isBoldStep = line.isItem && /^\d/.test(text) && previous?.isItem && follows(previous, line);
+  return !isBoldStep;
 }
 
 export function headingOf(line: ReadLine, words: string[]): Heading {

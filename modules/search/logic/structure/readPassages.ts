@@ -4,7 +4,7 @@ import { conceptsOf } from '../concepts';
 import type { Token } from '../tokens';
 
 import { type Block, blocksOf, spanOf } from './blocks';
-import { type Chapter, chapterOf, isChart, isContents, isFrontMatter, type Role } from './chapters';
+import { type Chapter, chapterOf, type Role } from './chapters';
 import {
   blockWords,
   cellCueDrafts,
@@ -15,6 +15,7 @@ import {
 } from './drafts';
 import { carriedOver, closeLabels, type Heading, headingOf, openHeading } from './headings';
 import { readBody } from './lines';
+import { isChart, isContents, isFrontMatter } from './pageKinds';
 import { type Above, opensProcedure, type PagePassages, type Passage } from './passage';
 import { isValueWord, markValues } from './values';
 
@@ -25,6 +26,8 @@ export const FIRST_PAGE: Carry = { role: 'general', isSupplement: false, heading
 
 const MAX_CONTEXT_HEADINGS = 3;
 const BLOCKS_AHEAD = 7;
+const MIN_LISTED_TITLES = 10;
+const LISTED_TITLES_SHARE = 0.55;
 const GLOSSARY = /definition|abbreviation|terminology|glossary|symbols|conversion/i;
 const EXAMPLE = /\b(?:example|sample)\b/i;
 const EXAMPLE_LABEL_CHARS = 24;
@@ -155,10 +158,12 @@ export function readPassages(
     reader.read(block, blocks.slice(index + 1, index + 1 + BLOCKS_AHEAD))
   );
 
-  // The front matter's log of revisions names procedures, and holds none.
-  const passages = isFrontMatter(lines)
-    ? reader.passages.filter((passage) => !opensProcedure(passage))
-    : reader.passages;
+  // A log of revisions names procedures and holds none, and so does a page that is nearly all titles.
+  const titles = blocks.filter(({ kind }) => kind === 'heading').length;
+  const onlyNames =
+    isFrontMatter(lines) ||
+    titles >= Math.max(MIN_LISTED_TITLES, blocks.length * LISTED_TITLES_SHARE);
+  const passages = reader.passages.filter((passage) => !onlyNames || !opensProcedure(passage));
   const role = reader.listsLimits ? 'limitations' : chapter.role;
   return {
     page: { ...chapter, role, bodyEnd, isChart: isChart(lines), passages },

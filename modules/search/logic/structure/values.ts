@@ -10,7 +10,7 @@ export const isValueWord = (word: string): boolean => word.startsWith(VALUE_SIGN
 const GRADE = /^(?:\d{2,3}ll|ul\d\d|avgas?|mogas?|en228|ron|aki|sae|jp\d?|jet|api|\d+w\d+|mil)$/;
 const OCTANE_PAIR = /^(?:80\/87|91\/9[68]|100\/130)\b/;
 /** What OCR makes of a row of dots. */
-const MISREAD_LEADER = /^(?:e+|ss|[ces]{4,})$/;
+const MISREAD_LEADER = /^(?:e+|ss|[ces]{4,}|(?=.*(?:eee|ece|[at]ee))[acenostu]+)$/;
 const NUMBER_WORD = /^(?:one|two|thre|four|five|six|seven|eight|nine|ten|twelv)$/;
 const LOOK_BACK = 14;
 const LOOK_AHEAD = 24;
