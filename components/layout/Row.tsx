@@ -31,11 +31,13 @@ export default function Row({
   const body = (
     <View style={styles.row}>
       <IconTile icon={icon} tone={tone} />
-      <View style={styles.words}>
-        <Text variant="label">{label}</Text>
-        {description ? <Text variant="secondary">{description}</Text> : null}
+      <View style={styles.content}>
+        <View style={styles.words}>
+          <Text variant="label">{label}</Text>
+          {description ? <Text variant="secondary">{description}</Text> : null}
+        </View>
+        {trailing}
       </View>
-      {trailing}
       {onPress && <ChevronRight size={iconSize.row} color={hint} />}
     </View>
   );
@@ -55,5 +57,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
   },
-  words: { flex: 1 },
+  // The trailing part drops to a line of its own before the words are squeezed.
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+  },
+  words: { flexGrow: 1, flexShrink: 1 },
 });

@@ -2,6 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import {
   KeyboardAvoidingView,
+  Pressable,
   ScrollView,
   StyleSheet,
   useWindowDimensions,
@@ -53,14 +54,20 @@ export default function Sheet({
     <Portal>
       <Modal
         visible
-        dismissable={Boolean(onClose) && !isForm}
+        dismissable={false}
         dismissableBackButton={Boolean(onClose)}
         onDismiss={onClose}
-        overlayAccessibilityLabel="Dismiss"
         style={styles.frame}
         contentContainerStyle={styles.surface}
       >
         <KeyboardAvoidingView behavior="padding" style={[styles.keyboard, { height }]}>
+          {/* Paper's own scrim lies beneath this full-height frame. */}
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={isForm ? undefined : onClose}
+            style={StyleSheet.absoluteFill}
+          />
           <SafeAreaView edges={['top']} style={styles.clearance} />
           <View
             ref={ref}
@@ -92,8 +99,8 @@ export default function Sheet({
 
 const styles = StyleSheet.create({
   frame: { marginTop: 0, marginBottom: 0, justifyContent: 'flex-end' },
-  surface: { pointerEvents: 'box-none', shadowOpacity: 0 },
-  keyboard: { justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  surface: { shadowOpacity: 0 },
+  keyboard: { justifyContent: 'flex-end' },
   clearance: { paddingTop: space.lg, pointerEvents: 'none' },
   sheet: {
     flexShrink: 1,

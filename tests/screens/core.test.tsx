@@ -142,7 +142,7 @@ test('"Delete all manuals" empties the Library', async () => {
   await press('Settings');
   await press('Delete all manuals');
   await press('Delete');
-  expect(await screen.findByText('0 manuals, on this device only')).toBeOnTheScreen();
+  expect(await screen.findByText('0 manuals on this device')).toBeOnTheScreen();
   await goBack();
   expect(await screen.findByText('No manuals yet')).toBeOnTheScreen();
 });

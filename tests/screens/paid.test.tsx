@@ -146,7 +146,7 @@ describe('Ask', () => {
 
 describe('Translate', () => {
   test('speaks a translation in its language, until the sheet closes', async () => {
-    answer('/translate', json({ text: 'Höchstgeschwindigkeit mit Klappen 85 KIAS' }));
+    answer('/translate', json({ text: 'Klappen 85 KIAS\nSeite 1' }));
     await translate();
     await screen.findByText(/^Machine translation/);
     await act(async () =>
@@ -154,7 +154,7 @@ describe('Translate', () => {
     );
     await waitFor(() =>
       expect(Speech.speak).toHaveBeenCalledWith(
-        'Höchstgeschwindigkeit mit Klappen 85 KIAS',
+        'Klappen 85 KIAS',
         expect.objectContaining({ language: 'de', useApplicationAudioSession: false })
       )
     );
@@ -163,7 +163,7 @@ describe('Translate', () => {
   });
 
   test.each([
-    ['a changed number', json({ text: 'Klappen 58 KIAS' }), /lost or changed a number/],
+    ['a changed number', json({ text: 'Klappen 58 KIAS\nSeite 1' }), /lost or changed a number/],
     ['a 429', failure('rate_limited'), 'Too many translations; try again later'],
     ['a network error', networkError, 'Translation needs a connection'],
   ])('caches nothing after %s', async (_name, reply, message) => {
@@ -181,10 +181,10 @@ describe('Translate', () => {
 });
 
 test('deleting a manual deletes its Ask history and translations', async () => {
-  answer('/translate', json({ text: 'Klappen 85 KIAS' }));
+  answer('/translate', json({ text: 'Klappen 85 KIAS\nSeite 1' }));
   answer('/ask', json({ answer: '85 KIAS [p.1]', citedPages: [1] }));
   await translate();
-  await screen.findByText('Klappen 85 KIAS');
+  await screen.findByText(/^Klappen 85 KIAS/);
   await press('Close');
   await ask();
   await screen.findByText('85 KIAS [p.1]');

@@ -29,7 +29,7 @@ export default function NativePages({
     page,
     source: { uri: manualUri(fileName) },
     fitPolicy: fillsWidth(frame) ? FIT_WIDTH : FIT_BOTH,
-    style: { ...frame, flexGrow: 0, backgroundColor: 'transparent' },
+    style: { ...frame, backgroundColor: 'transparent' },
   } as const);
   const [isLoaded, setIsLoaded] = useState(false);
   /** Where the native view is, or is on its way to. Until it gets there it reports other pages. */

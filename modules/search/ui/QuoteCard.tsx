@@ -8,6 +8,7 @@ import { shadow, space, usePalette } from '@/lib/theme';
 
 import type { BestMatch, Quote } from '../logic/types';
 import { pageName } from './pageName';
+import QuotedRows from './QuotedRows';
 import QuotedText from './QuotedText';
 
 type Props = {
@@ -38,7 +39,7 @@ function QuoteCard({ quote, section, onOpen }: Props): ReactElement {
           </Text>
         ) : null}
       </View>
-      <QuotedText quote={quote} variant={best ? 'body' : 'secondary'} />
+      {best ? <QuotedRows quote={quote} /> : <QuotedText quote={quote} variant="secondary" />}
     </Card>
   );
 }

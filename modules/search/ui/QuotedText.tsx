@@ -4,9 +4,9 @@ import { Text as NativeText, StyleSheet } from 'react-native';
 import Text from '@/components/layout/Text';
 import { usePalette } from '@/lib/theme';
 
-import type { Quote } from '../logic/types';
+import type { Marked } from './marked';
 
-type Props = ComponentProps<typeof Text> & { quote: Pick<Quote, 'text' | 'highlights'> };
+type Props = ComponentProps<typeof Text> & { quote: Marked };
 
 /** Wider than a word space, so that two cells never read as one number. */
 const CELL_GAP = '\u2003';

@@ -7,7 +7,7 @@ import GroupHeading from '@/components/layout/GroupHeading';
 import List from '@/components/layout/List';
 import Text from '@/components/layout/Text';
 import { space } from '@/lib/theme';
-import { sectionAt } from '@/modules/sections/logic/sectionRange';
+import { sectionAround } from '@/modules/sections/logic/sectionRange';
 import type { Section } from '@/schemas/section.schema';
 
 import type { Quote, SearchReply, SearchResult } from '../logic/types';
@@ -49,7 +49,7 @@ export default function Results({ best, results, exact, sections, children }: Pr
       data={results}
       onLoad={restoreScroll}
       renderItem={({ item }) => (
-        <QuoteCard quote={item} section={sectionAt(sections, item.page)?.title} onOpen={open} />
+        <QuoteCard quote={item} section={sectionAround(sections, item.page)?.title} onOpen={open} />
       )}
       ListHeaderComponent={
         <>

@@ -25,3 +25,16 @@ export function sectionRange(
     .reduce((nearest, { pageNo }) => Math.min(nearest, pageNo), pageCount + 1);
   return { first: section.pageNo, last: end - 1 };
 }
+
+/** The section to name for any line of a page: where several share the page, the one above them. */
+export function sectionAround(sections: OutlineEntry[], pageNo: number): OutlineEntry | undefined {
+  const last = sectionAt(sections, pageNo);
+  const isShared = sections.some(
+    (other) => other !== last && other.pageNo === pageNo && other.level >= (last?.level ?? 0)
+  );
+  if (!last || !isShared) return last;
+  return sectionAround(
+    sections.filter(({ level }) => level < last.level),
+    pageNo
+  );
+}

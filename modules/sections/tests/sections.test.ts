@@ -1,5 +1,5 @@
 import { readingOrder } from '../logic/sectionOrder';
-import { sectionAt, sectionRange } from '../logic/sectionRange';
+import { sectionAround, sectionAt, sectionRange } from '../logic/sectionRange';
 
 const entry = (title, pageNo, level = 0, source = 'outline') => ({ title, pageNo, level, source });
 const outline = [
@@ -41,4 +41,13 @@ test.each([
   [3, 13, 40],
 ])('entry %d covers pages %d to %d', (index, first, last) => {
   expect(sectionRange(outline, outline[index], 40)).toEqual({ first, last });
+});
+
+test('a page that two sections share is named by their chapter', () => {
+  const shared = [...outline, entry('Fire', 14, 1), entry('Smoke', 14, 1)];
+  expect([7, 14, 15].map((page) => sectionAround(shared, page).title)).toEqual([
+    'Speeds',
+    'Emergency',
+    'Smoke',
+  ]);
 });

@@ -23,7 +23,7 @@ export default function StorageGroup(): ReactElement {
           icon={HardDrive}
           tone="success"
           label="Storage used"
-          description={`${count} ${count === 1 ? 'manual' : 'manuals'}, on this device only`}
+          description={`${count} ${count === 1 ? 'manual' : 'manuals'} on this device`}
           trailing={
             bytes !== undefined && (
               <Text variant="label" testID="settings-storage">
