@@ -22,6 +22,7 @@ import {
 const QUESTION = 'What is the maximum flap extension speed?';
 
 const test = base.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from it.
   model: async ({}, provide) => {
     const model = await startModelStandIn();
     await provide(model);

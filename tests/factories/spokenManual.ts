@@ -13,14 +13,15 @@ const BODIES: Record<number, string[]> = {
   15: ['Fit the covers.'],
 };
 
-/** Fifteen pages under a running header, with a section on pages 10 to 12. */
+/** Sixteen pages between a running header and footer, with a section on pages 10 to 12. */
 export async function spokenManual(): Promise<Uint8Array> {
   const pdf = await PDFDocument.create();
-  for (let pageNo = 1; pageNo <= 15; pageNo++) {
+  for (let pageNo = 1; pageNo <= 16; pageNo++) {
     const page = pdf.addPage([420, 595]);
     if (pageNo === 14) continue;
     page.drawText('Petrel Owner Handbook', { x: 36, y: 570, size: 8 });
-    const lines = BODIES[pageNo] ?? [`Spare sheet ${'ABCDEFGHI'.charAt(pageNo)}.`];
+    page.drawText(`Page ${pageNo}`, { x: 36, y: 24, size: 8 });
+    const lines = BODIES[pageNo] ?? [`Spare sheet ${'ABCDEFGHIJKLMNOPQ'.charAt(pageNo)}.`];
     page.drawText(lines.join('\n'), { x: 36, y: 400, size: 11 });
   }
   addOutline(pdf, [

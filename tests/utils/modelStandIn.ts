@@ -3,7 +3,7 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
 
-export type ChatRequest = { messages: { role: string; content: string }[] };
+type ChatRequest = { messages: { role: string; content: string }[] };
 export type ChatReply = { status?: number; body: unknown };
 
 export type ModelStandIn = {

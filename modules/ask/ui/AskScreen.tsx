@@ -70,7 +70,7 @@ export default function AskScreen({ manual, initialQuestion = '' }: Props): Reac
               icon={Sparkles}
               tone="paid"
               title="Ask your manual"
-              message="Answers cite their pages. Only your question and the text of up to four pages are sent, and neither is kept."
+              message="Answers cite their pages. Only your question and the text of up to four pages are sent, and the server keeps neither."
             />
           }
         />

@@ -8,6 +8,8 @@ import type { Manual } from '@/schemas/manual.schema';
 import { useReader } from '@/state/readerStore';
 import { showToast } from '@/state/toastStore';
 
+import { withoutRepeatedTitle } from '../logic/repeatedTitle';
+
 import { play, usePlayer } from './player';
 
 async function rangeToRead({ id, pageCount }: Manual): Promise<PageRange | undefined> {
@@ -21,8 +23,12 @@ async function rangeToRead({ id, pageCount }: Manual): Promise<PageRange | undef
 /** Starts on the page on screen, or at the top of its section. */
 export function readManual(manual: Manual): void {
   const textOf = async (pageNo: number): Promise<string> => {
-    const [page] = await readPages(await appDatabase(), manual.id, [pageNo]);
-    return page?.hasText ? bodyText(page) : '';
+    const around = [-2, -1, 0, 1, 2].map((step) => pageNo + step);
+    const pages = await readPages(await appDatabase(), manual.id, around);
+    const page = pages.find((read) => read.pageNo === pageNo);
+    if (!page?.hasText) return '';
+    const nearby = pages.filter((other) => other !== page && other.hasText);
+    return withoutRepeatedTitle(bodyText(page), nearby.map(bodyText));
   };
   rangeToRead(manual).then(
     (range) => {

@@ -1,4 +1,4 @@
-import Square from 'lucide-react-native/icons/square';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { type ReactElement, useEffect, useMemo } from 'react';
 
@@ -24,7 +24,7 @@ export default function ReadAloudButton({ pageNo, text, lang }: Props): ReactEle
   );
 
   return isPlaying ? (
-    <Button kind="secondary" icon={Square} label="Stop reading" onPress={stop} />
+    <Button kind="secondary" icon={CircleStop} label="Stop reading" onPress={stop} />
   ) : (
     <Button kind="secondary" icon={Volume2} label="Read Aloud" onPress={() => play(reading)} />
   );

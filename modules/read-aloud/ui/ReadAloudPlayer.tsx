@@ -1,6 +1,6 @@
-import Pause from 'lucide-react-native/icons/pause';
-import Play from 'lucide-react-native/icons/play';
-import Square from 'lucide-react-native/icons/square';
+import Pause from 'lucide-react-native/icons/circle-pause';
+import Play from 'lucide-react-native/icons/circle-play';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -49,7 +49,7 @@ export default function ReadAloudPlayer({ manual }: Props): ReactElement | null 
           color={paid}
           onPress={isPlaying ? pause : start}
         />
-        <IconButton icon={Square} label="Stop" disabled={!current} onPress={stop} />
+        <IconButton icon={CircleStop} label="Stop" disabled={!current} onPress={stop} />
         <IconButton icon={X} label="Close Read Aloud" onPress={closeReadAloud} />
       </View>
       <View style={[styles.row, styles.choices]}>

@@ -59,7 +59,9 @@ export default function TranslatedPage({ manualId, pageNo, lang }: Props): React
             busy={isBusy}
             onPress={() => void translate(source)}
           />
-          <Text variant="secondary">Only this page’s text is sent, and it is not kept.</Text>
+          <Text variant="secondary">
+            Only this page’s text is sent, and the server does not keep it.
+          </Text>
         </>
       )}
     </>
