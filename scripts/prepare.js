@@ -1,0 +1,16 @@
+// npm runs `prepare` when it packs, when it installs from git, and after any install in a checkout.
+// Only the first two make a package, which must carry the built app.
+const { execSync } = require('node:child_process');
+const { realpathSync } = require('node:fs');
+
+const { INIT_CWD = '.', npm_command: command } = process.env;
+const isForAnotherProject = realpathSync(INIT_CWD) !== realpathSync('.');
+
+if (command === 'pack' || command === 'publish' || isForAnotherProject) {
+  // The outer command's flags, such as --global and --dry-run, must not reach these.
+  const env = { ...process.env, npm_config_global: 'false', npm_config_dry_run: 'false' };
+  execSync('node scripts/installPackages.js && npm run -s build', {
+    env,
+    stdio: ['ignore', process.stderr, process.stderr],
+  });
+}
