@@ -1,5 +1,5 @@
-const ios = require('jest-expo/ios/jest-preset');
 const android = require('jest-expo/android/jest-preset');
+const ios = require('jest-expo/ios/jest-preset');
 
 const OUTSIDE = ['<rootDir>/dist/', '<rootDir>/.cache/'];
 

@@ -18,7 +18,7 @@ mkdirSync('dist', { recursive: true });
 renameSync(draft, WEB);
 
 buildSync({
-  entryPoints: ['scripts/command.ts'],
+  entryPoints: ['backend/bin.ts'],
   outfile: 'dist/command.js',
   bundle: true,
   platform: 'node',

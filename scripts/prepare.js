@@ -3,8 +3,8 @@
 const { execSync } = require('node:child_process');
 const { realpathSync } = require('node:fs');
 
-const { INIT_CWD = '.', npm_command: command } = process.env;
-const isForAnotherProject = realpathSync(INIT_CWD) !== realpathSync('.');
+const command = process.env.npm_command;
+const isForAnotherProject = realpathSync(process.env.INIT_CWD ?? '.') !== realpathSync('.');
 
 if (command === 'pack' || command === 'publish' || isForAnotherProject) {
   // The outer command's flags, such as --global and --dry-run, must not reach these.

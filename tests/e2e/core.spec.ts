@@ -1,6 +1,7 @@
 import { buildSampleManual } from '@/scripts/sample';
 
 import { encryptedPdf } from '../factories/pdf';
+
 import { expect, test } from './fixtures';
 import {
   acceptNotice,

@@ -9,6 +9,7 @@ import { startServer } from '@/backend/serve';
 export { expect } from '@playwright/test';
 
 export const test = base.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   scratch: async ({}, provide) => {
     const folder = mkdtempSync(join(tmpdir(), 'journey-'));
     await provide(folder);

@@ -1,4 +1,5 @@
 import { onePagePdf, textPdf } from '../factories/pdf';
+
 import { expect, test } from './fixtures';
 import { acceptNotice, button, expectPage, goToPage, openSample, pickFile, shown } from './steps';
 

@@ -8,6 +8,7 @@ import { ExtractorHost, ImportSheet } from '@/modules/import';
 import { useOpenSheets } from '@/state/sheetStore';
 
 import { launch } from '../data/launch';
+
 import LaunchFaultScreen from './LaunchFaultScreen';
 import Reopen from './Reopen';
 import Themed from './Themed';

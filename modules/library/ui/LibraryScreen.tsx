@@ -14,6 +14,7 @@ import { pickAndImport } from '@/modules/import';
 import type { Manual } from '@/schemas/manual.schema';
 
 import { useLibrary } from '../data/libraryStore';
+
 import ManualActions from './ManualActions';
 import ManualRow from './ManualRow';
 

@@ -13,6 +13,7 @@ import { importMessage, retryImport } from '@/modules/import';
 import type { Manual } from '@/schemas/manual.schema';
 
 import { resumePage } from '../logic/manual';
+
 import StatusBadge from './StatusBadge';
 
 type Props = { manual: Manual; onActions: (manual: Manual) => void };

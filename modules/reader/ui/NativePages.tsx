@@ -6,6 +6,7 @@ import { manualUri } from '@/lib/files/manualFiles';
 import { usePalette } from '@/lib/theme';
 
 import { fillsWidth, MAX_ZOOM } from '../logic/fit';
+
 import type { PageViewProps } from './pageViewProps';
 
 type Props = PageViewProps & { isCovered: boolean };

@@ -12,6 +12,7 @@ import { useReader } from '@/state/readerStore';
 import { useSettings } from '@/state/settingsStore';
 
 import type { Size } from '../logic/fit';
+
 import PageView from './PageView';
 
 type Props = { manual: Manual };

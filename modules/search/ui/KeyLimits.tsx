@@ -13,6 +13,7 @@ import { appDatabase } from '@/lib/db/appDatabase';
 import { column, space } from '@/lib/theme';
 
 import { openSearch } from '../data/manualSearch';
+
 import { setQuery } from './searchStore';
 
 type Props = { manualId: string; isWhole: boolean };

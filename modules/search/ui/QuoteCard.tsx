@@ -7,6 +7,7 @@ import Text from '@/components/layout/Text';
 import { shadow, space, usePalette } from '@/lib/theme';
 
 import type { BestMatch, Quote } from '../logic/types';
+
 import { pageName } from './pageName';
 import QuotedRows from './QuotedRows';
 import QuotedText from './QuotedText';

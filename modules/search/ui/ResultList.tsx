@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Quote } from '../logic/types';
+
 import QuoteCard from './QuoteCard';
 
 type Props = { results: Quote[]; onOpen: (quote: Quote) => void };

@@ -11,6 +11,7 @@ import { sectionAround } from '@/modules/sections/logic/sectionRange';
 import type { Section } from '@/schemas/section.schema';
 
 import type { Quote, SearchReply, SearchResult } from '../logic/types';
+
 import QuoteCard from './QuoteCard';
 import ResultList from './ResultList';
 import { pinAndJump, useSearchSession } from './searchStore';

@@ -14,6 +14,7 @@ import { useSections } from '@/modules/sections/data/useSections';
 import type { Manual } from '@/schemas/manual.schema';
 
 import { openSearch } from '../data/manualSearch';
+
 import KeyLimits from './KeyLimits';
 import Results from './Results';
 import SearchField from './SearchField';

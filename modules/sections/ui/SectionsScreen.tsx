@@ -20,6 +20,7 @@ import { useReader } from '@/state/readerStore';
 import { addSection } from '../data/sections';
 import { useSections } from '../data/useSections';
 import { sectionAt } from '../logic/sectionRange';
+
 import SectionActions from './SectionActions';
 import SectionRow from './SectionRow';
 

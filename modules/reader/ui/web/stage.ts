@@ -1,4 +1,5 @@
 import { MAX_ZOOM } from '../../logic/fit';
+
 import type { Picture } from './painter';
 
 export type Stage = {
