@@ -3,7 +3,7 @@
 /** A paragraph, or a table row as its cells. */
 export type Line = string | string[];
 
-export type Topic = { title: string; lines: Line[] };
+type Topic = { title: string; lines: Line[] };
 
 export type Chapter = { title: string; firstPage: number; topics: Topic[] };
 

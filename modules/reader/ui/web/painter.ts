@@ -5,7 +5,7 @@ import type { OpenPdf } from '@/lib/pdf/types';
 import { restingScale, type Size, wholePageScale } from '../../logic/fit';
 
 /** A rectangle on a page, in CSS pixels. */
-export type Region = Size & { left: number; top: number };
+type Region = Size & { left: number; top: number };
 
 /** A page at rest in its frame. */
 export type Picture = Size & {
