@@ -10,7 +10,7 @@ export type Quote = {
 };
 
 export type BestMatch = Quote & {
-  /** The heading that the passage stands under, where `text` does not open with it. */
+  /** The headings and column heads that the passage stands under and `text` lacks, one a line. */
   heading: string | null;
   isSupplement: boolean;
 };

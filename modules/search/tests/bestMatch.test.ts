@@ -191,3 +191,25 @@ test('a list of supplements at the front does not make the manual one', async ()
   );
   expect(await cardsFor('vne', manual)).toMatchObject([{ page: 2, isSupplement: false }]);
 });
+
+test('a card shows the outer heading that names its value', async () => {
+  const manual = await searchIn(
+    '^ Flight Manual|Limitations\n# Rotor speed\n## Power on\nMaximum|520 RPM'
+  );
+  expect(await cardsFor('max rotor rpm', manual)).toMatchObject([
+    { heading: 'Rotor speed', text: 'Power on\nMaximum\t520 RPM' },
+  ]);
+});
+
+test("a chart's axis is not the value of a label near it", async () => {
+  const chart = await searchIn('## Speed|mph\n20|40\n## VNE\n170|190\n1\n2\n3\n4\n5');
+  expect(await cardsFor('vne', chart)).toEqual([]);
+});
+
+test('a lettered system is not its twin', async () => {
+  const manual = await searchIn(
+    ...['A', 'B'].map((unit) => `# PUMP ${unit} FAILURE\n1. Breaker|IN\n2. Land`)
+  );
+  expect(await cardsFor('pump a failure', manual)).toMatchObject([{ page: 1 }]);
+  expect(await cardsFor('pump b failure', manual)).toMatchObject([{ page: 2 }]);
+});

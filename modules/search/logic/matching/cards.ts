@@ -1,6 +1,6 @@
 import { conceptsOf } from '../concepts';
 import { mergeHighlights } from '../snippet';
-import type { Span } from '../structure/passage';
+import { listOf, type Span } from '../structure/passage';
 import { tokenize } from '../tokens';
 import type { BestMatch } from '../types';
 
@@ -14,11 +14,22 @@ const RUNNER_UP_MARGIN = 0.9;
 
 type Shown = { match: Match; span: Span };
 
-function cardOf({ match: { page, passage, reading }, span: { start, end } }: Shown): BestMatch {
-  const text = page.text.slice(start, end);
-  const above = [passage.heading, passage.columns].flatMap((one) =>
-    one && (one.start < start || one.start >= end) ? one.text : []
+/** What stands over the quoted lines: any outer heading that the match leans on, the nearest, and the column heads. */
+function headsOver({ match: { passage, reading }, span }: Shown): string[] {
+  const { heading, columns, context } = passage;
+  const nearer = [passage, heading, columns].flatMap((part) => listOf(part?.words));
+  const outer = context.filter(({ words }) =>
+    listOf(words).some((word) => reading.required.includes(word) && !nearer.includes(word))
   );
+  const unquoted = [heading, columns].flatMap((above) =>
+    above && (above.start < span.start || above.start >= span.end) ? above : []
+  );
+  return [...outer.reverse(), ...unquoted].map(({ text }) => text);
+}
+
+function cardOf(shown: Shown): BestMatch {
+  const { page, reading } = shown.match;
+  const text = page.text.slice(shown.span.start, shown.span.end);
   const matched = conceptsOf(text, tokenize(text)).filter(
     ({ name }) => reading.required.includes(name) || (reading.wantsMaximum && name === 'maximum')
   );
@@ -27,7 +38,7 @@ function cardOf({ match: { page, passage, reading }, span: { start, end } }: Sho
     printed: page.printed,
     text,
     highlights: mergeHighlights(matched.map((concept) => [concept.start, concept.end])),
-    heading: above.join('\n') || null,
+    heading: headsOver(shown).join('\n') || null,
     isSupplement: page.isSupplement,
   };
 }

@@ -30,9 +30,20 @@ export function extraDoubt(words: string[], reading: Reading): number {
   let doubt = 0;
   words.forEach((word, at) => {
     const name = unmarked(word);
-    const isFree =
-      isValueWord(name) || name.length < 2 || reading.welcome.has(name) || NEUTRAL.has(name);
-    if (isFree || words.indexOf(word) < at) return;
+    if (
+      isValueWord(name) ||
+      reading.welcome.has(name) ||
+      NEUTRAL.has(name) ||
+      words.indexOf(word) < at
+    )
+      return;
+    if (name.length === 1) {
+      // A stray letter means nothing, but "ECU B" is not "ECU A".
+      const designates =
+        reading.seeks === 'procedure' && reading.required.includes(words[at - 1] ?? '');
+      doubt += designates ? EXTRA.subject : 0;
+      return;
+    }
     const isConfiguration = at > lastWanted && POSITIONS.has(unmarked(words[at + 1] ?? ''));
     const cost = isConfiguration ? EXTRA.qualifier : extraCost(name, at < lastWanted, reading);
     doubt += isAside(word) ? cost * ASIDE_WEIGHT : cost;

@@ -1,6 +1,12 @@
 import type { PostingsByTerm } from '../postings';
 import type { Role } from '../structure/chapters';
-import { opensProcedure, type PagePassages, type Passage, unmarked } from '../structure/passage';
+import {
+  listOf,
+  opensProcedure,
+  type PagePassages,
+  type Passage,
+  unmarked,
+} from '../structure/passage';
 import { isValueWord } from '../structure/values';
 
 import type { Reading } from './readings';
@@ -31,10 +37,12 @@ const seeksOf = (passage: Passage): Reading['seeks'] =>
 /** What a passage's place counts against it, whatever the query. */
 export function placeCost(passage: Passage, { role, isChart }: PagePassages): number {
   const seeks = seeksOf(passage);
-  const cost = ROLE_COST[seeks][role] + (isChart && role !== 'limitations' ? CHART_COST : 0);
+  const cost =
+    ROLE_COST[seeks][role] +
+    (isChart && !(role === 'limitations' && passage.isTabular) ? CHART_COST : 0);
   if (seeks === 'procedure') return cost + OPENS_COST[passage.opens ?? 'text'];
-  const isPlacard = [passage.heading?.words, ...passage.context].some((words) =>
-    words?.includes('placard')
+  const isPlacard = [passage.heading, ...passage.context].some((above) =>
+    above?.words.includes('placard')
   );
   const isCaption = passage.isTabular === false && role !== 'limitations';
   return cost + (isPlacard ? PLACARD_COST : 0) + (isCaption ? CAPTION_COST : 0);
@@ -77,8 +85,9 @@ export function addPassagePostings(
       if (!index.get(key)?.push(posting)) index.set(key, [posting]);
     };
     for (const word of own) add(word, cost);
-    const above = [passage.heading?.words ?? '', passage.columns?.words ?? '', ...passage.context];
-    for (const word of above.join(' ').split(' ')) add(word, cost + BORROWED_COST);
+    for (const above of [passage.heading, passage.columns, ...passage.context]) {
+      for (const word of listOf(above?.words)) add(word, cost + BORROWED_COST);
+    }
   });
 }
 

@@ -22,11 +22,13 @@ export type Reading = {
 
 const VAGUE = conceptSet('speed weight pressure temperature rpm capacity distance altitude angle');
 /** A heading may be "Unlocked door" for a door open in flight, or "Oil temperature" for a high one. */
-const OFTEN_UNSAID = new Map([
-  ['flight', conceptSet('ground start takeoff taxi')],
-  ['after', conceptSet('before run roll')],
-  ['high', conceptSet('low')],
-  ['low', conceptSet('high')],
+const LOOSER_TITLES = new Map<string, { instead?: string[]; never?: string }>([
+  ['flight', { never: 'ground start takeoff taxi' }],
+  ['after', { never: 'before run roll' }],
+  ['high', { never: 'low' }],
+  ['low', { never: 'high' }],
+  ['jam', { instead: ['failure'] }],
+  ['overheat', { instead: ['temperature'], never: 'low' }],
 ]);
 /** One everyday word, such as "fuel", gets a card only from a passage that is called just that. */
 const ONE_WORD_DOUBT = 2;
@@ -131,19 +133,34 @@ function plainReadings(names: string[]): Reading[] {
   ];
 }
 
-/** A manual may leave a word unsaid, so long as it does not say the opposite. */
-function withUnsaidWord(reading: Reading): Reading[] {
+/** What a title may say beside the wanted words: most procedures are flown, and smoke goes with fire. */
+function companionsOf({ required }: Reading): string[] {
+  const isBurning = required.includes('fire') || required.includes('smoke');
+  return [
+    ...(required.includes('ground') ? [] : ['flight']),
+    ...(isBurning ? ['fire', 'smoke'] : []),
+  ];
+}
+
+/** A title may leave a word unsaid or say it more broadly, so long as it does not say the opposite. */
+function withLooserTitles(reading: Reading): Reading[] {
   if (reading.seeks !== 'procedure') return [reading];
-  const welcome = new Set([
-    ...reading.welcome,
-    ...(reading.required.includes('ground') ? [] : ['flight']),
-  ]);
+  const welcome = new Set([...reading.welcome, ...companionsOf(reading)]);
   const looser = reading.required.flatMap((word) => {
-    const opposites = OFTEN_UNSAID.get(word);
-    const required = reading.required.filter((name) => name !== word);
-    if (!opposites || required.length < 2 || required.includes('rpm')) return [];
-    const never = new Set([...reading.never, ...opposites]);
-    return { ...reading, welcome, required, never, doubt: reading.doubt + LOOSE_NAME_DOUBT };
+    const loosening = LOOSER_TITLES.get(word);
+    const required = [
+      ...reading.required.filter((name) => name !== word),
+      ...(loosening?.instead ?? []),
+    ];
+    // Any title may mention RPM, so there "low" and "high" are all that tells them apart.
+    if (!loosening || required.length < 2 || required.includes('rpm')) return [];
+    return {
+      ...reading,
+      required,
+      welcome: new Set([...welcome, ...required]),
+      never: new Set([...reading.never, ...conceptSet(loosening.never)]),
+      doubt: reading.doubt + LOOSE_NAME_DOUBT,
+    };
   });
   return [{ ...reading, welcome }, ...looser];
 }
@@ -161,5 +178,5 @@ export function readingsOf(query: string): Reading[] {
       (reading) => ({ ...reading, values: [valueWord('rule')] })
     );
   }
-  return readings.flatMap(withUnsaidWord);
+  return readings.flatMap(withLooserTitles);
 }

@@ -1,7 +1,7 @@
 import { listOf, opensProcedure, type Passage, type Span } from '../structure/passage';
 import { isValueWord } from '../structure/values';
 
-import { isSure, type Match, matchAt } from './matches';
+import { type Match, matchAt } from './matches';
 import type { Reading } from './readings';
 import { SUBJECT } from './wordClasses';
 
@@ -56,7 +56,7 @@ function variantsOf(match: Match, step: 1 | -1, from: Span, readings: Reading[])
     end = Math.max(end, other.end);
     if (opensProcedure(other)) continue;
     const rival = matchAt(match.page, place, readings);
-    const isAsGood = rival && isSure(rival) && rival.doubt <= match.doubt + VARIANT_MARGIN;
+    const isAsGood = rival && rival.doubt <= match.doubt + VARIANT_MARGIN;
     if (end - start > CARD_CHARS || !(isAsGood || belongsWith(match, other))) return variants;
     variants.push(other);
   }

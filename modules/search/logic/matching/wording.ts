@@ -38,7 +38,7 @@ function settingOf(passage: Passage, { name, rest }: Naming): Setting {
     rest: rest.map(unmarked),
     heading,
     near: [...heading.map(unmarked), ...listOf(passage.columns?.words)],
-    outer: passage.context.map((words) => listOf(words).map(unmarked)),
+    outer: passage.context.map(({ words }) => listOf(words).map(unmarked)),
   };
 }
 

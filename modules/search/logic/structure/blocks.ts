@@ -61,7 +61,7 @@ function continuesRow({ lines }: Block, line: ReadLine): boolean {
   const gap = line.top - last.bottom;
   if (line.depth || gap < 0 || gap > last.size * ROW_LEADING) return false;
   const isLeftOpen = last.text.endsWith('....') || (!last.hasValue && / [-–]$/.test(last.text));
-  if (isLeftOpen || line.text.startsWith('....')) return true;
+  if (isLeftOpen || /^(?:\.{4}|:)/.test(line.text)) return true;
   if (indent(first, line) > UNDER_VALUES && first.hasCells) {
     return (line.hasValue && !line.isProse) || (follows(last, line) && line.font === last.font);
   }

@@ -62,6 +62,7 @@ function isRuledOut(line: ReadLine, next: ReadLine | undefined): boolean {
   const { text, words, hasCells, hasValue } = line;
   if (hasCells && (!isCapitals(text) || hasValue || text.split('\t').length > 2)) return true;
   if (!OPENS_TITLE.test(text) || UNFINISHED.test(text) || SENTENCE.test(text)) return true;
+  if (next?.text.startsWith(':')) return true;
   if (next && follows(line, next)) {
     const runsOn = /^[a-z]{2,}\s/.test(next.text) && !next.hasValue;
     if (runsOn || (line.isProse && !isCapitals(text) && next.font === line.font)) return true;

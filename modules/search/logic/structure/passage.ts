@@ -19,8 +19,8 @@ export type Passage = Span & {
   words: string;
   /** The nearest heading. */
   heading?: Above;
-  /** The words of the headings above that one. */
-  context: string[];
+  /** The headings above that one, nearest first. */
+  context: Omit<Above, 'start'>[];
   columns?: Above;
   /** Whether a row is set out as a name and a value. */
   isTabular?: boolean;

@@ -118,7 +118,7 @@ class PageReader {
       start: nearest.start,
       words: nearest.words.join(' '),
     };
-    const context = outer.map(({ words }) => words.join(' '));
+    const context = outer.map(({ text, words }) => ({ text, words: words.join(' ') }));
     for (const draft of drafts) {
       const words = draft.words.filter((word, at) => word !== draft.words[at - 1]).join(' ');
       const passage = { ...draft, words, heading, context };
@@ -163,10 +163,16 @@ export function readPassages(
   const onlyNames =
     isFrontMatter(lines) ||
     titles >= Math.max(MIN_LISTED_TITLES, blocks.length * LISTED_TITLES_SHARE);
-  const passages = reader.passages.filter((passage) => !onlyNames || !opensProcedure(passage));
+  // In a chart, figures with no word beside them are an axis, whatever label is drawn near.
+  const chart = isChart(lines);
+  const isAxis = ({ start, end }: Passage): boolean =>
+    chart && !/[A-Za-z]/.test(text.slice(start, end));
+  const passages = reader.passages.filter((passage) =>
+    opensProcedure(passage) ? !onlyNames : !isAxis(passage)
+  );
   const role = reader.listsLimits ? 'limitations' : chapter.role;
   return {
-    page: { ...chapter, role, bodyEnd, isChart: isChart(lines), passages },
+    page: { ...chapter, role, bodyEnd, isChart: chart, passages },
     carry: { ...chapter, headings: reader.headings },
   };
 }

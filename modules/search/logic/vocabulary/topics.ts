@@ -491,6 +491,13 @@ export const TOPICS: Topic[] = [
     stated: 'parachute',
     with: 'ballistic deploy activation',
   },
+  { asked: 'low fuel', stated: 'low fuel, ~fuel reserve light', never: 'temperature pressure' },
+  { asked: 'overweight landing', stated: 'overweight landing, landing above maximum weight' },
+  {
+    asked: 'propeller governor failure, propeller failure',
+    stated:
+      'propeller governor failure, propeller failure, rpm regulating failure, ~propeller overspeed',
+  },
   { asked: 'rigging, assembly', with: 'derigging' },
 ];
 

@@ -73,6 +73,7 @@ export const MEASURES_OF: Record<string, Measure[]> = {
   diameter: ['length', 'size'],
   width: ['length', 'size'],
   voltage: ['voltage'],
+  current: ['current'],
   torque: ['percent', 'pressure', 'length', 'bare'],
   loadfactor: ['loadfactor', 'bare'],
   endurance: ['time'],

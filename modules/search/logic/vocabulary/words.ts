@@ -129,7 +129,13 @@ export const SYNONYMS: Record<string, string> = {
   'engine failure takeoff': 'efato',
   fire: '',
   rough: 'roughness',
-  overheat: 'overtemp, overtemperature',
+  jam: 'stuck, seized, blocked, blockage',
+  evacuate: 'evacuation, evac',
+  'tail strike': 'tailstrike',
+  'carbon monoxide': 'co',
+  'low pressure': 'lo pr, lo press',
+  current: 'amps, amperage',
+  overheat: 'ovht, overtemp, overtemperature',
   open: 'unlocked, unlatched, ajar',
   restart: 'air start, airstart, relight, in flight start, inflight start, air restart',
   start: 'startup',
@@ -174,7 +180,7 @@ export const SYNONYMS: Record<string, string> = {
 /** Grammar, and the wording of a question. On, off, up, down and not carry meaning, and are absent. */
 export const STOP_WORDS = `a an the of for at in into to from by with and or as is are was be been it its this that these
   those there i my me we our you your do does did can could may might must shall should will would what which when
-  where why how much many if so than then have has had get need want tell s t am still about during while per any`;
+  where why how much many if so than then have has had get need want tell s t won wont am still about during while per any`;
 
 /** Words that neither need to be found nor make a passage about something else. */
 export const NEUTRAL_WORDS = `aircraft permitted limit operating design demonstrated recommended approx approximately
@@ -221,7 +227,7 @@ export const RIVALS = [
 
 /** What a procedure is about. One that a query does not name marks another procedure. */
 export const EVENTS = `failure fire smoke restart start shutdown runup preflight goaround abort ditch outlanding bailout
-  ice rough overheat precautionary vibration spin leak test practice simulate`;
+  ice rough overheat precautionary vibration spin leak jam test practice simulate`;
 
 /** With the events, these show that a query asks what to do, not how much. */
 export const PROCEDURE_WORDS = 'recovery procedure check light emergency forced before after';
