@@ -29,10 +29,6 @@ jest.mock('@/constants/backend', () => ({
   ...jest.requireActual('@/constants/backend'),
   MODEL_REQUEST_TIMEOUT_MS: 3000,
 }));
-jest.mock('expo-network', () => ({
-  getNetworkStateAsync: async () => ({ isConnected: true }),
-  addNetworkStateListener: () => ({ remove() {} }),
-}));
 jest.mock('expo-speech', () => ({
   speak: jest.fn(),
   stop: jest.fn(async () => undefined),

@@ -1,8 +1,11 @@
 // expo-sqlite's native module, on real SQLite in memory.
 import Sqlite from 'better-sqlite3';
 
+/** What the database holds when the app first opens it. */
+export const databaseFile = { bytes: undefined };
+
 class NativeDatabase {
-  sqlite = new Sqlite(':memory:');
+  sqlite = new Sqlite(databaseFile.bytes);
 
   async initAsync() {}
 
