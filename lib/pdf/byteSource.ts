@@ -1,7 +1,7 @@
 /** A file that is read a range at a time, and never whole. */
 export type ByteSource = {
   size: number;
-  read(begin: number, end: number): Promise<Uint8Array>;
+  read: (begin: number, end: number) => Promise<Uint8Array>;
 };
 
 export function blobSource(blob: Blob): ByteSource {

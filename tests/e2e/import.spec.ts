@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { japanesePdf, portfolioPdf, textPdf } from '../factories/pdf';
+
 import { expect, test } from './fixtures';
 import {
   acceptNotice,

@@ -9,6 +9,7 @@ import { buildSampleManual } from '@/scripts/sample';
 
 import { encryptedPdf, japanesePdf } from '../factories/pdf';
 import { exportExtractorPage, phoneExtractor } from '../utils/phoneExtractor';
+
 import { expect, test } from './fixtures';
 
 test("the phone's bundle extracts from file://, over the bridge alone", async ({

@@ -7,6 +7,7 @@ import { changeManual, refreshLibrary } from '@/modules/library/data/libraryStor
 import { showToast } from '@/state/toastStore';
 
 import { errorCodeOf, importMessage } from '../logic/errors';
+
 import { completeManual, importManual } from './importManual';
 import { setSheet, type SheetState, useImports } from './importStore';
 import { isRunning, runJob, stopJob, type Work } from './jobs';

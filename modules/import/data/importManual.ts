@@ -12,6 +12,7 @@ import type { Accepted, Outcome } from '../logic/extraction';
 import { checkSize } from '../logic/fileChecks';
 import { TEXT_VERSION } from '../logic/text/pageText';
 import { manualTitle } from '../logic/titles';
+
 import type { Edges, Watch } from './edges';
 import { fileNameOf } from './storage';
 import { superviseExtraction } from './supervise';

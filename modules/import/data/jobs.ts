@@ -5,6 +5,7 @@ import { manualStore } from '@/lib/files/manualFiles';
 import { refreshLibrary } from '@/modules/library/data/libraryStore';
 
 import type { Outcome } from '../logic/extraction';
+
 import { appExtractor } from './appExtractor';
 import type { Edges, Watch } from './edges';
 import { setProgress } from './importStore';
@@ -31,7 +32,7 @@ export async function runJob(id: string, work: Work): Promise<Outcome | 'stopped
   const stop = new AbortController();
   let listing: Promise<void> | undefined;
   const onProgress: Watch['onProgress'] = (done, total) => {
-    listing ??= refreshLibrary().catch(console.warn);
+    listing ??= refreshLibrary().catch(console.error);
     setProgress(id, { done, total });
   };
   const ended = appEdges().then((edges) => work(edges, { signal: stop.signal, onProgress }));
@@ -39,7 +40,7 @@ export async function runJob(id: string, work: Work): Promise<Outcome | 'stopped
   try {
     const outcome = await ended;
     // Whoever stopped the job refreshes the Library, once the manual is as they want it.
-    if (!stop.signal.aborted) await refreshLibrary().catch(console.warn);
+    if (!stop.signal.aborted) await refreshLibrary().catch(console.error);
     return stop.signal.aborted ? 'stopped' : outcome;
   } finally {
     running.delete(id);

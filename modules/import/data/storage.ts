@@ -1,6 +1,7 @@
 import { listManuals, updateManual } from '@/modules/library/data/manuals';
 
 import type { ImportErrorCode } from '../logic/errors';
+
 import type { Edges } from './edges';
 
 type Stores = Pick<Edges, 'database' | 'files'>;
@@ -52,7 +53,7 @@ export async function recoverStorage(stores: Stores): Promise<void> {
       ),
     () => database.exec(GIVE_SPACE_BACK),
   ];
-  for (const step of steps) await step().catch((error: unknown) => console.warn(error));
+  for (const step of steps) await step().catch((error: unknown) => console.error(error));
 }
 
 /** The manuals' files and the database. */

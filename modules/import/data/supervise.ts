@@ -3,6 +3,7 @@ import { STALL_SECONDS } from '@/constants/import';
 import { type Attempt, nextAttempt } from '../logic/attempts';
 import { ImportError } from '../logic/errors';
 import type { ExtractionJob, ExtractionListener, Outcome } from '../logic/extraction';
+
 import type { Edges } from './edges';
 
 type Result = Parameters<typeof nextAttempt>[1];

@@ -2,6 +2,7 @@ import { blobSource } from '@/lib/pdf/byteSource';
 import type { PdfOpener } from '@/lib/pdf/types';
 
 import type { Extractor } from '../logic/extraction';
+
 import { extractDocument } from './extractDocument';
 
 /** The extractor where pdf.js runs beside the app and needs no bridge: the browser and Node. */

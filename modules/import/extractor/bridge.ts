@@ -5,6 +5,7 @@ import { KILOBYTE } from '@/constants/import';
 import type { PdfOpener } from '@/lib/pdf/types';
 
 import type { ExtractionJob, ExtractionListener, Outcome } from '../logic/extraction';
+
 import { extractDocument } from './extractDocument';
 
 /** The most of a file that the app's JavaScript holds for one read. */

@@ -9,12 +9,13 @@ import { ImportError, type ImportErrorCode } from '../logic/errors';
 import type { Accepted, ExtractionJob, ExtractionListener, Outcome } from '../logic/extraction';
 import { checkHead, checkTail, HEAD_BYTES, TAIL_BYTES } from '../logic/fileChecks';
 import { cleanTitle } from '../logic/titles';
+
 import { type Batcher, createBatcher } from './batcher';
 import { readOutline } from './readOutline';
 import { readPage, UNREAD_PAGE } from './readPage';
 
-/** Enough to keep pdf.js's worker busy while ranges travel and lines are built. */
-const PAGES_AHEAD = 8;
+/** Enough to keep pdf.js's worker busy while ranges travel and the app indexes a batch. */
+const PAGES_AHEAD = 24;
 const PAGES_PER_COLLECTION = 16;
 /** pdf.js keeps every byte that it has read, and only a new worker starts without them. */
 const BYTES_PER_WORKER = 64 * MEGABYTE;

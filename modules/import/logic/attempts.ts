@@ -5,7 +5,7 @@ const INTERRUPTIONS: Outcome[] = ['stalled', 'crashed', 'beyondRepair'];
 const MAX_FRUITLESS = 3;
 const MAX_INTERRUPTIONS = 20;
 /** More than a batch and the pages read ahead of it, among which the harmful page must lie. */
-const SUSPECT_PAGES = 80;
+const SUSPECT_PAGES = 96;
 
 export type Attempt = { job: ExtractionJob; interruptions: number; fruitless: number };
 

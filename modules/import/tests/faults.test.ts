@@ -12,6 +12,7 @@ import { completeManual, isIndexWhole } from '../data/importManual';
 import { measureStorage, recoverStorage, removeManual } from '../data/storage';
 import type { Extractor } from '../logic/extraction';
 import { buildPageText } from '../logic/text/pageText';
+
 import * as test from './workspace';
 
 const PAGES = 6;

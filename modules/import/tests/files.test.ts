@@ -13,6 +13,7 @@ import * as pdf from '@/tests/factories/pdf';
 
 import { importManual } from '../data/importManual';
 import type { ImportErrorCode } from '../logic/errors';
+
 import * as test from './workspace';
 
 jest.setTimeout(60_000);

@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 
@@ -13,7 +13,8 @@ import { webView } from '@/tests/utils/extractorPageStandIn';
 import { chooseFile } from '@/tests/utils/picker';
 import { goBack, launchApp, layOutReader, press } from '@/tests/utils/renderApp';
 
-import { deleteAllManuals } from '..';
+import { deleteAllManuals, recoverAtLaunch } from '..';
+
 import { onlyManual, pageTexts } from './workspace';
 
 const isIos = Platform.OS === 'ios';
@@ -34,7 +35,6 @@ async function importBytes(bytes: Uint8Array): Promise<string> {
 
 afterEach(async () => {
   webView.beforePages.mockReset();
-  screen.unmount();
   await deleteAllManuals();
 });
 
@@ -43,10 +43,11 @@ it("names a bad file, and removes iOS's copy of it but never Android's original"
   expect(await screen.findByText('This file is not a PDF.')).toBeTruthy();
   expect(await manualStore.list()).toEqual([]);
   expect(existsSync(path)).toBe(!isIos);
+  await press('Close');
 });
 
-it('keeps the manuals and the database out of iCloud', () => {
-  launchApp();
+it('keeps the manuals and the database out of iCloud', async () => {
+  await recoverAtLaunch();
   const folders = jest.mocked(BlobUtil.ios.excludeFromBackupKey).mock.calls.slice(0, 2).flat();
   const barePath = (name: string): unknown => expect.stringMatching(`^/\\S+/Documents/${name}$`);
   expect(folders).toEqual(isIos ? [barePath('manuals'), barePath('SQLite')] : []);
@@ -64,7 +65,7 @@ it('shows progress, and Cancel removes the partial manual', async () => {
 it('replaces a WebView that has died', async () => {
   webView.beforePages.mockImplementationOnce(killWebView);
   await importBytes(await textPdf(3));
-  await screen.findByText('Manual imported');
+  await layOutReader();
   expect(await pageTexts(await appDatabase())).toHaveLength(3);
 });
 
@@ -81,12 +82,13 @@ it('gives the reason when every WebView dies, and Retry finishes the manual', as
 
 it("redoes an older extractor's text in the background at the next launch", async () => {
   await importBytes(await textPdf(3));
-  await screen.findByText('Manual imported');
+  await layOutReader();
   screen.unmount();
   const database = await appDatabase();
   await updateManual(database, (await onlyManual(database)).id, { textVersion: 0 });
   await database.exec("UPDATE pages SET text = 'old'");
 
   launchApp();
-  await waitFor(async () => expect((await pageTexts(database))[2]).toContain('station 3'));
+  await screen.findByText('Ready');
+  expect((await pageTexts(database))[2]).toContain('station 3');
 });

@@ -3,6 +3,7 @@ import type { NodeEdges } from '@/scripts/nodeEdges';
 import { makeEndless, pageLine, textPdf } from '@/tests/factories/pdf';
 
 import type { Extractor } from '../logic/extraction';
+
 import * as test from './workspace';
 
 const STALL_MS = STALL_SECONDS * 1000;

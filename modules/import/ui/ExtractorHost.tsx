@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { readManualBase64 } from '@/lib/files/manualFiles';
 
 import { useWebViewRuns } from '../data/appExtractor';
+
 import ExtractorPage from './ExtractorPage';
 
 /** Holds the hidden WebViews. It is mounted at the root, so that navigation cannot end an import. */

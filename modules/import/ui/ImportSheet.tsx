@@ -9,6 +9,7 @@ import { useManual } from '@/modules/library/data/libraryStore';
 import { cancelImport, openManual, pickAndImport, retryImport } from '../data/actions';
 import { setSheet, useImports } from '../data/importStore';
 import { importMessage } from '../logic/errors';
+
 import ImportProgress from './ImportProgress';
 
 /** Mounted at the root. It shows the import that the pilot last started, until they leave it. */
