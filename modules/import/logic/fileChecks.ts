@@ -15,14 +15,12 @@ export function checkHead(head: string): void {
 }
 
 /**
- * A whole PDF has a trailer after its last object. pdf.js would open many a cut-off file with pages
+ * A whole PDF has an end marker after its last object. pdf.js would open many a cut-off file with pages
  * missing, or at the revision before the cut, and so with numbers that no longer hold.
  */
 export function checkTail(tail: string): void {
-  const trailer = Math.max(
-    ...['trailer', 'startxref', '%%EOF'].map((end) => tail.lastIndexOf(end))
-  );
-  if (trailer < 0 || /\d\s+\d+\s+obj\b/.test(tail.slice(trailer))) {
+  const end = Math.max(tail.lastIndexOf('startxref'), tail.lastIndexOf('%%EOF'));
+  if (end < 0 || /\d\s+\d+\s+obj\b/.test(tail.slice(end))) {
     throw new ImportError('incomplete');
   }
 }

@@ -161,6 +161,11 @@ describe('bad files', () => {
       'a download cut within a later revision',
       async () => joined(await pdf.textPdf(2), '\n4 0 obj\n<< /Length 90 >>\nstream\nBT'),
     ],
+    [
+      'incomplete',
+      'a download cut within its trailer',
+      () => pdf.encryptedPdf('').then((bytes) => bytes.subarray(0, bytes.lastIndexOf('/Encrypt'))),
+    ],
     ['damaged', 'nothing between the ends', () => joined('%PDF-1.7\nnoise\nstartxref\n9\n%%EOF')],
     [
       'damaged',

@@ -24,7 +24,7 @@ export function freshEdges(): Promise<NodeEdges> {
   return nodeEdges(mkdtempSync(join(root, 'store-')));
 }
 
-export function download(bytes: Uint8Array): string {
+function download(bytes: Uint8Array): string {
   const path = join(mkdtempSync(join(root, 'download-')), 'Trainer POH.pdf');
   writeFileSync(path, bytes);
   return path;
