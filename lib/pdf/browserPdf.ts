@@ -7,6 +7,16 @@ const engine = import('./browserEngine');
 export const openForText: PdfOpener = async (source, signal) =>
   (await engine).openForText(source, signal);
 
-/** For the page view: `openForDrawing(blobSource(await manualBlob(fileName)), signal)`. */
-export const openForDrawing: PdfOpener = async (source, signal) =>
-  (await engine).openForDrawing(source, signal);
+let opening: Promise<unknown> = Promise.resolve();
+
+/** For the page view. */
+export const openForDrawing: PdfOpener = (source, signal) => {
+  const pdf = engine.then((loaded) => loaded.openForDrawing(source, signal));
+  opening = Promise.allSettled([pdf]);
+  return pdf;
+};
+
+/** Settles once no page view is waiting for its document. */
+export function afterViewOpens(): Promise<unknown> {
+  return opening;
+}

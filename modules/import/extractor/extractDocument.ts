@@ -14,8 +14,8 @@ import { type Batcher, createBatcher } from './batcher';
 import { readOutline } from './readOutline';
 import { readPage, UNREAD_PAGE } from './readPage';
 
-/** Enough to keep pdf.js's worker busy while ranges travel and the app indexes a batch. */
-const PAGES_AHEAD = 24;
+/** Keeps the worker busy while ranges travel. Reading 24 ahead cost 70 MB more, and gained little. */
+const PAGES_AHEAD = 8;
 const PAGES_PER_COLLECTION = 16;
 /** pdf.js keeps every byte that it has read, and only a new worker starts without them. */
 const BYTES_PER_WORKER = 64 * MEGABYTE;
