@@ -7,8 +7,8 @@ const command = process.env.npm_command;
 const isForAnotherProject = realpathSync(process.env.INIT_CWD ?? '.') !== realpathSync('.');
 
 if (command === 'pack' || command === 'publish' || isForAnotherProject) {
-  // The outer command's flags, such as --global and --dry-run, must not reach these.
-  const env = { ...process.env, npm_config_global: 'false', npm_config_dry_run: 'false' };
+  // A dry run of the pack must still install.
+  const env = { ...process.env, npm_config_dry_run: 'false' };
   execSync('node scripts/installPackages.js && npm run -s build', {
     env,
     stdio: ['ignore', process.stderr, process.stderr],

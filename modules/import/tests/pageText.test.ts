@@ -41,6 +41,35 @@ describe('lines', () => {
     );
   });
 
+  test('a table drawn column by column is read row by row', () => {
+    const column = (x: number, ...cells: string[]): TextRun[] =>
+      cells.map((cell, row) => textRun(cell, x, 300 + row * 40));
+    expect(
+      textOf(
+        ...column(40, 'Symbol', 'VNE', 'VRA', 'VT'),
+        ...column(100, 'Speed', 'Never exceed', 'Rough air', 'Aerotow'),
+        ...column(240, 'km/h', '250', '190', '160'),
+        ...column(320, 'Remarks', 'At any time', 'In gusts', 'On tow')
+      ).split('\n')
+    ).toEqual([
+      'Symbol\tSpeed\tkm/h\tRemarks',
+      'VNE\tNever exceed\t250\tAt any time',
+      'VRA\tRough air\t190\tIn gusts',
+      'VT\tAerotow\t160\tOn tow',
+    ]);
+  });
+
+  test('names drawn before their values are parted, though one of them wraps', () => {
+    const names = [
+      textRun('Maximum per seat', 40, 300),
+      textRun('with baggage', 40, 312),
+      textRun('Minimum solo', 40, 324),
+    ];
+    expect(textOf(...names, textRun('130 kg', 200, 300), textRun('60 kg', 200, 324))).toBe(
+      'Maximum per seat with baggage\t130 kg\nMinimum solo\t60 kg'
+    );
+  });
+
   test('the two columns of a page stay apart', () => {
     const column = (name: string, x: number): TextRun[] =>
       Array.from({ length: 20 }, (_, line) => textRun(name, x, 200 + line * 12));

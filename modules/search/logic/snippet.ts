@@ -5,6 +5,8 @@ const MAX_SNIPPET_CHARS = 180;
 const LEAD_IN_CHARS = 50;
 /** A line this short says little by itself, so the snippet runs on to the next. */
 const SHORT_LINE_CHARS = 40;
+/** So does a line that stops before its value. */
+const LEFT_OPEN = /(?::|\b(?:is|are|of|to|at|than|exceed))$/;
 
 type Excerpt = Pick<Quote, 'text' | 'highlights'>;
 
@@ -47,7 +49,8 @@ export function snippetOf(text: string, terms: TermPlaces[]): Excerpt {
   const [matchStart, matchEnd] = bestPlace(text, terms);
   let start = text.lastIndexOf('\n', matchStart) + 1;
   let end = lineEnd(text, matchEnd);
-  if (end - start < SHORT_LINE_CHARS) end = lineEnd(text, end + 1);
+  if (end - start < SHORT_LINE_CHARS || LEFT_OPEN.test(text.slice(matchEnd, end)))
+    end = lineEnd(text, end + 1);
   if (matchEnd - start > MAX_SNIPPET_CHARS) {
     const from = matchStart - LEAD_IN_CHARS;
     start = from + text.slice(from, matchStart).search(/\s|$/);

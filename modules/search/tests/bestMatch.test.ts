@@ -213,3 +213,34 @@ test('a lettered system is not its twin', async () => {
   expect(await cardsFor('pump a failure', manual)).toMatchObject([{ page: 1 }]);
   expect(await cardsFor('pump b failure', manual)).toMatchObject([{ page: 2 }]);
 });
+
+test.each([
+  [
+    'mtow',
+    'a weight that bounds a speed',
+    '^ Manual|Limitations\n# Airspeeds\n900 kg gross weight and below|120 KIAS',
+  ],
+  [
+    'max weight',
+    "a table's test condition",
+    '^ Manual|Performance\n# Take-off distance\nWeight = 600 kg',
+  ],
+  [
+    'max baggage',
+    'the limit of an optional fitting',
+    '^ Manual|Limitations\n# When left seat luggage brackets are installed:\nMax weight:\n75 kg',
+  ],
+  [
+    'engine failure',
+    'the end of a wrapped reference',
+    '^ Manual|Emergency\nLand as soon as you can and be ready to act as in section 3.3,\nENGINE FAILURE IN FLIGHT.\n1. Power|REDUCE\n2. Land',
+  ],
+])('"%s" gets no card from %s', async (query, _kind, page) => {
+  expect(await cardsFor(query, await searchIn(page))).toEqual([]);
+});
+
+test("the pilot's own words are highlighted, as well as the manual's name for them", async () => {
+  const [{ text, highlights }] = await cardsFor('max flap speed');
+  const marked = highlights.map(([start, end]) => text.slice(start, end)).join(' ');
+  expect(marked).toMatch(/VFE.*flap.*speed/);
+});

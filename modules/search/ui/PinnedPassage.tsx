@@ -60,6 +60,9 @@ export default function PinnedPassage({ onOpenResults }: Props): ReactElement | 
         style={{ maxHeight }}
         contentContainerStyle={styles.passage}
       >
+        {'heading' in quote && quote.heading ? (
+          <QuotedText quote={{ text: quote.heading, highlights: [] }} variant="caption" />
+        ) : null}
         <QuotedText quote={quote} variant="secondary" />
       </ScrollView>
     </View>

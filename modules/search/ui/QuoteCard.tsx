@@ -22,7 +22,6 @@ type Props = {
 function QuoteCard({ quote, section, onOpen }: Props): ReactElement {
   const { action } = usePalette();
   const best = 'heading' in quote ? quote : null;
-  const context = best ? best.heading : section;
   return (
     <Card
       onPress={() => onOpen(quote)}
@@ -34,13 +33,17 @@ function QuoteCard({ quote, section, onOpen }: Props): ReactElement {
           {pageName(quote)}
         </Text>
         {best?.isSupplement && <Badge tone="warning" label="Supplement" />}
-        {context ? (
-          <Text variant="secondary" numberOfLines={best ? undefined : 1} style={styles.context}>
-            {context}
+        {section ? (
+          <Text variant="secondary" numberOfLines={1} style={styles.section}>
+            {section}
           </Text>
         ) : null}
       </View>
-      {best ? <QuotedRows quote={quote} /> : <QuotedText quote={quote} variant="secondary" />}
+      {best ? (
+        <QuotedRows quote={best} heading={best.heading} />
+      ) : (
+        <QuotedText quote={quote} variant="secondary" />
+      )}
     </Card>
   );
 }
@@ -53,5 +56,5 @@ const styles = StyleSheet.create({
   result: { boxShadow: shadow.row },
   source: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
   page: { fontWeight: '600' },
-  context: { flexShrink: 1 },
+  section: { flexShrink: 1 },
 });

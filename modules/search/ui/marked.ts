@@ -19,3 +19,18 @@ export function splitMarked({ text, highlights }: Marked, separator: '\n' | '\t'
     };
   });
 }
+
+const MIN_GRID_COLUMNS = 4;
+/** A column's head may be a letter wider than its share, since heads are mostly narrow capitals. */
+const SLACK_CHARS = 1;
+
+/** Whether a row and its like fit equal columns, which put each figure under its head. */
+export function isGridRow(row: Marked[], rows: Marked[][], lineChars: number): boolean {
+  const alike = rows.filter(({ length }) => length === row.length);
+  const room = lineChars / row.length + SLACK_CHARS;
+  return (
+    row.length >= MIN_GRID_COLUMNS &&
+    alike.length > 1 &&
+    alike.flat().every(({ text }) => text.length <= room)
+  );
+}

@@ -2,13 +2,13 @@ import { create } from 'zustand';
 
 import { useReader } from '@/state/readerStore';
 
-import type { Quote } from '../logic/types';
+import type { BestMatch, Quote } from '../logic/types';
 
 type SearchState = {
   query: string;
   scrollOffset: number;
   /** What the Reader's strip steps through, and the one that it shows. */
-  pinned: { quotes: Quote[]; index: number } | null;
+  pinned: { quotes: (Quote | BestMatch)[]; index: number } | null;
 };
 
 const initial: SearchState = { query: '', scrollOffset: 0, pinned: null };

@@ -5,13 +5,18 @@ import type { Row } from './rows';
 const SAME_BASELINE = 0.3;
 /** Fewer lines than this may be level by chance. */
 const MIN_COLUMN_LINES = 3;
-const VALUE = /^[-+−–~<>±: ]*\d(?!\d?[.)] +[A-Za-z])/;
+/** A name may follow its symbol. */
+const NAME_CELLS = 2;
+export const VALUE = /^[-+−–~<>±: ]*\d(?!\d?[.)] +[A-Za-z])/;
 
-const isLevel = (a: Piece, b: Piece): boolean =>
+export const isLevel = (a: Piece, b: Piece): boolean =>
   a.turn === b.turn && Math.abs(a.y - b.y) < a.size * SAME_BASELINE;
 
-/** A row whose every line has a name and a value is several rows, drawn cell by cell. */
-function splitByBaseline(row: Row): Row[] {
+/**
+ * A row with several names in its first column, each with a value, is several rows drawn cell by
+ * cell. A line that starts in lower case finishes the name above it.
+ */
+function splitByName(row: Row): Row[] {
   if (row.length < 4) return [row];
   const lines: Row[] = [];
   for (const fragment of row) {
@@ -19,36 +24,54 @@ function splitByBaseline(row: Row): Row[] {
     if (line) line.push(fragment);
     else lines.push([fragment]);
   }
-  const isNamedValue = ([name, ...cells]: Row): boolean =>
-    name.left < row[0].right && cells.some(({ text }) => VALUE.test(text));
-  return lines.every(isNamedValue) ? lines : [row];
+  if (!lines.every(([name]) => name.left < row[0].right)) return [row];
+  const hasValue = ([, ...cells]: Row): boolean => cells.some(({ text }) => VALUE.test(text));
+  if (lines.every(hasValue)) return lines;
+
+  const parts: Row[][] = [];
+  for (const line of lines) {
+    const open = /^[a-z(]/.test(line[0].text) ? parts.at(-1) : undefined;
+    if (open) open.push(line);
+    else parts.push([line]);
+  }
+  if (!parts.every((part) => part.some(hasValue))) return [row];
+  return parts.map((part) => row.filter((cell) => part.some((line) => line.includes(cell))) as Row);
 }
 
-/** The earlier line that a lone value stands at the end of. */
-function nameOf(row: Row, earlier: Row[]): Row | undefined {
-  if (!VALUE.test(row[0].text)) return undefined;
+/** The line that another stands at the end of. */
+function lineBefore(row: Row, rows: Row[]): Row | undefined {
+  return rows.find(
+    (other) => isLevel(other[0], row[0]) && other.every(({ right }) => right < row[0].left)
+  );
+}
+
+/** The name that a lone value stands beside. */
+function nameOf(row: Row, rows: Row[]): Row | undefined {
+  const line = VALUE.test(row[0].text) ? lineBefore(row, rows) : undefined;
   // In a chart, a one-word label may be level with a figure on the axis.
   const name = /[A-Za-z°%]/.test(row[0].text) ? /[A-Za-z]{3}/ : /[A-Za-z]{3}.*(?: [A-Za-z(]|[.:]$)/;
-  return earlier.find(
-    (other) =>
-      isLevel(other[0], row[0]) &&
-      name.test(other[0].text) &&
-      other.every(({ right }) => right < row[0].left)
-  );
+  return line?.slice(0, NAME_CELLS).some(({ text }) => name.test(text)) ? line : undefined;
 }
 
 /**
  * OCR and some word processors draw a table column by column: all the names, then all the values.
- * This puts each value back beside its name.
+ * This puts each value back beside its name, and the column's head beside theirs.
  */
 export function readAcross(drawn: Row[]): Row[] {
-  const rows = drawn.flatMap(splitByBaseline);
+  const rows = drawn.flatMap(splitByName);
   const names = rows.map((row) => nameOf(row, rows));
   if (names.filter(Boolean).length < MIN_COLUMN_LINES) return rows;
+  const homes = rows.map((row, index) => {
+    const below = rows.slice(index + 1, index + 1 + MIN_COLUMN_LINES);
+    const headsColumn =
+      below.length === MIN_COLUMN_LINES &&
+      below.every(([value], step) => names[index + 1 + step] && value.left < row[0].right);
+    return names[index] ?? (headsColumn ? lineBefore(row, rows) : undefined);
+  });
   return rows.filter((row, index) => {
-    const name = names[index];
-    if (!name || names[rows.indexOf(name)]) return true;
-    name.push(...row);
+    const home = homes[index];
+    if (!home || homes[rows.indexOf(home)]) return true;
+    home.push(...row);
     return false;
   });
 }

@@ -7,6 +7,7 @@ import { splitMargins } from './margins';
 import { isGarbage, withoutChangeBars, withoutDoublePrint } from './noise';
 import { commonest, type PageFrame, placeRuns, type TextRun } from './pieces';
 import { bottomOf, buildRows, type Row, rowText, topOf } from './rows';
+import { tablesInLineOrder } from './tables';
 
 export type { PageFrame, TextRun };
 
@@ -34,7 +35,7 @@ export function buildPageText(runs: TextRun[], frame: PageFrame): PageText {
   const turn = commonest(pieces, (piece) => piece.turn) ?? 0;
   const [width, height] = turn % 2 ? [frame.height, frame.width] : [frame.width, frame.height];
   const drawn = facingPages(joinFragments(pieces), width, height).flatMap((side) =>
-    readAcross(buildRows(side))
+    readAcross(buildRows(tablesInLineOrder(side)))
   );
   const { header, body, footer } = splitMargins(drawn, turn, height);
 

@@ -7,6 +7,7 @@ import type { BestMatch } from '../types';
 import { isSure, type Match, SUPPLEMENT_COST } from './matches';
 import type { Reading } from './readings';
 import { footnoteOf, spanToShow, VARIANT_MARGIN } from './spans';
+import { NEUTRAL } from './wordClasses';
 
 const MAX_CARDS = 3;
 /** A card from another page must be nearly as good as the first. */
@@ -31,7 +32,8 @@ function cardOf(shown: Shown): BestMatch {
   const { page, reading } = shown.match;
   const text = page.text.slice(shown.span.start, shown.span.end);
   const matched = conceptsOf(text, tokenize(text)).filter(
-    ({ name }) => reading.required.includes(name) || (reading.wantsMaximum && name === 'maximum')
+    ({ name }) =>
+      reading.required.includes(name) || (reading.typed.includes(name) && !NEUTRAL.has(name))
   );
   return {
     page: page.pageNo,

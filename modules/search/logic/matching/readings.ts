@@ -10,6 +10,8 @@ export type Reading = {
   seeks: 'value' | 'procedure';
   /** The concepts that a passage must hold. */
   required: string[];
+  /** The concepts that the pilot typed. */
+  typed: string[];
   /** The concepts that it may hold at no cost. */
   welcome: Set<string>;
   never: Set<string>;
@@ -90,6 +92,7 @@ function topicReadings(names: string[], topic: Topic, asked: string[]): Reading[
   return stated.map((phrase) => ({
     seeks: topic.measures ? 'value' : 'procedure',
     required: [...new Set([...phrase.names, ...rest])],
+    typed: names,
     welcome: new Set([...welcome, ...phrase.names]),
     never,
     values: (topic.measures ?? []).map(valueWord),
@@ -111,7 +114,13 @@ function plainReadings(names: string[]): Reading[] {
   const asksLimit = wantsMaximum || names.includes('limit') || names.includes('minimum');
   const isOutOfRange = !!quantity && (names.includes('low') || names.includes('high'));
   const asksProcedure = !asksLimit && (isOutOfRange || names.some((name) => PROCEDURAL.has(name)));
-  const shared = { required, welcome: new Set(names), never: new Set<string>(), wantsMaximum };
+  const shared = {
+    required,
+    typed: names,
+    welcome: new Set(names),
+    never: new Set<string>(),
+    wantsMaximum,
+  };
   const values = (QUANTITIES.get(quantity ?? '') ?? []).map(valueWord);
   const value: Reading = { ...shared, seeks: 'value', values, doubt: 0 };
   const procedure: Reading = { ...shared, seeks: 'procedure', values: [], doubt: 0 };

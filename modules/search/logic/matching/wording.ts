@@ -14,6 +14,7 @@ const UNSAID_QUANTITY = 1.8;
 const ASTRAY = 0.9;
 /** Extra words count for less in running text, in a heading, and least in a heading that is not needed. */
 const WEIGHT = { prose: 0.5, heading: 0.5, background: 0.15 };
+const SPECIAL_CASE = /^\W*(?:if|when)\b/i;
 /** A name this short, such as "Red line", leaves it to the remark to say what the value is. */
 const MAX_STUB_WORDS = 2;
 
@@ -61,6 +62,18 @@ function borrowingDoubt(wanted: string, setting: Setting, reading: Reading): num
     return FOUND.inOuterHeading + subjectDoubt(source, reading) * WEIGHT.heading;
   const mayFollow = said.length <= MAX_STUB_WORDS || QUALIFIER.has(wanted);
   return mayFollow && rest.includes(wanted) ? FOUND.afterValue : Infinity;
+}
+
+/** "Maximum" under "When luggage brackets are installed" is a limit for that case alone. */
+function specialCaseDoubt(
+  { heading, context }: Passage,
+  borrowed: string[],
+  reading: Reading
+): number {
+  const lender = [heading, ...context].find((above) =>
+    listOf(above?.words).some((word) => borrowed.includes(word))
+  );
+  return lender && SPECIAL_CASE.test(lender.text) ? extraDoubt(listOf(lender.words), reading) : 0;
 }
 
 function unitDoubt(quantity: string, { passage, near }: Setting, { required }: Reading): number {
@@ -122,6 +135,7 @@ export function wordingDoubt(
     extraDoubt(naming.name, reading) * (passage.kind === 'sentence' ? WEIGHT.prose : 1) +
     (quantity ? unitDoubt(quantity, setting, reading) : 0) +
     borrowed.reduce((sum, wanted) => sum + borrowingDoubt(wanted, setting, reading), 0) +
+    specialCaseDoubt(passage, borrowed, reading) +
     headingDoubt(setting, borrowed.length > 0, reading)
   );
 }

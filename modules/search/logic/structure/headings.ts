@@ -71,6 +71,12 @@ function isRuledOut(line: ReadLine, next: ReadLine | undefined): boolean {
   return hasValue && statesValue;
 }
 
+/** A reference to another checklist may wrap, and leave its capitals alone on the last line. */
+function endsSentence(line: ReadLine, previous: ReadLine | undefined): boolean {
+  if (!previous || !follows(previous, line) || previous.font !== line.font) return false;
+  return !line.isItem && line.text.endsWith('.') && !/[.:!]$/.test(previous.text);
+}
+
 /** A line in the body's own type is a heading only by its shape, or by what it introduces. */
 function isPlainHeading(
   line: ReadLine,
@@ -102,7 +108,7 @@ export function isHeading(
   if (line.depth) return !line.hasCells || !line.hasValue;
   // A label in a drawing has nothing set under it, though the PDF draws it after the body.
   const floats = previous && line.top < previous.top && (!next || next.top < line.top);
-  if (floats || isRuledOut(line, next)) return false;
+  if (floats || isRuledOut(line, next) || endsSentence(line, previous)) return false;
   if (!line.isSetOff && !isCapitals(text)) return isPlainHeading(line, previous, next);
   const isBoldStep = line.isItem && /^\d/.test(text) && previous?.isItem && follows(previous, line);
   return !isBoldStep;

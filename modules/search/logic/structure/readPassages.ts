@@ -34,6 +34,9 @@ const EXAMPLE_LABEL_CHARS = 24;
 /** A name and a remark on it, or a clause that ends in a colon. */
 const LEAD_IN = /^[^.]{3,60}?(?=\s[-–—]\s)|^[^.]{3,120}:$/;
 
+/** What a performance table was measured at: "Weight: 580 kg" there is no limit. */
+const TEST_CONDITION = /^(?:weight|mass|c\.?g\.?|(?:pressure )?altitude|oat|wind) ?[:=][^\t\n]*$/im;
+
 /** Walks down a page, keeping track of what stands over each block. */
 class PageReader {
   readonly passages: Passage[] = [];
@@ -125,7 +128,9 @@ class PageReader {
       // A worked example's numbers are no limits, but a maximum that it quotes still is one.
       const isWorked =
         this.isExample && !opensProcedure(passage) && !draft.words.includes('maximum');
-      if (words && !isWorked) this.passages.push(passage);
+      const isCondition =
+        this.role === 'performance' && TEST_CONDITION.test(this.text.slice(draft.start, draft.end));
+      if (words && !isWorked && !isCondition) this.passages.push(passage);
     }
   }
 }

@@ -26,6 +26,8 @@ const CHANGE =
 const OBSTACLE = /^\.?\)?(?:\s\(\d+ ?\w+\))?\s(?:obs|barrier|screen)/i;
 /** "Best rate of climb at 10,000 ft .... 72 KIAS" states no altitude. */
 const CONDITION = /(?:\b(?:at|above|below|over|up to)|[,(@]) ?$/i;
+/** Nor does "900 kg and below .... 104 KIAS" state a weight. */
+const BOUND = /^[^\t\n\d]*\b(?:and|or) (?:below|above|less|more|under|over)\b/i;
 /** In "90 - 110 °C" the second number speaks for both. */
 const RANGE_END = /^ ?(?:[-–/x]|to) ?[-+−]?\d[\d.,]*/;
 /** "1.3 VS0" is a rule of thumb, not a value. */
@@ -44,7 +46,7 @@ function measureAt(
   if (CHANGE.test(before)) return { measure: null, end: unit?.end ?? end };
   if (unit) {
     const isCondition =
-      CONDITION.test(before) &&
+      (CONDITION.test(before) || BOUND.test(text.slice(unit.end, unit.end + LOOK_AHEAD))) &&
       !before.includes('\t') &&
       LATER_CELL.test(text.slice(unit.end, unit.end + 2 * LOOK_AHEAD));
     const isStated = !isCondition && !OBSTACLE.test(text.slice(unit.end, unit.end + LOOK_AHEAD));

@@ -119,7 +119,7 @@ export const TOPICS: Topic[] = [
   { asked: 'minimum sink', measures: ['speed', 'rate'] },
   {
     asked: 'vr, rotate speed, rotate',
-    stated: 'vr, rotate, ~lift nose, ~liftoff',
+    stated: 'vr, rotate, lift nose, raise nose, ~liftoff',
     measures: speed,
     with: 'flap run wheel elevator control',
   },
@@ -133,7 +133,7 @@ export const TOPICS: Topic[] = [
   },
   {
     asked: 'vref, vapp, approach speed, final speed, final approach speed, landing speed',
-    stated: 'vref, approach speed, ~final speed, ~landing speed',
+    stated: 'vref, approach speed, ~final speed, ~landing speed, ~approach',
     measures: speed,
     never: 'stall emergency failure touchdown precautionary',
     with: 'flap final approach yellow triangle ballast water',
@@ -204,6 +204,7 @@ export const TOPICS: Topic[] = [
       'baggage limit, maximum baggage, baggage weight, baggage capacity, baggage load, baggage',
     stated: 'baggage',
     measures: weight,
+    never: 'minimum solo',
     with: 'maximum',
   },
   { asked: 'useful load, payload', measures: weight },
