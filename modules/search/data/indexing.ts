@@ -1,4 +1,4 @@
-import type { Sql } from '@/lib/db/database';
+import type { Sql, SqlValue } from '@/lib/db/database';
 import { readLines } from '@/modules/import/logic/text/layout';
 import type { ExtractedPage } from '@/schemas/page.schema';
 
@@ -11,6 +11,9 @@ import { tokenize } from '../logic/tokens';
 /** Raise it when the same text would be indexed differently: manuals are then indexed again. */
 export const INDEX_VERSION = 1;
 
+/** Each write lets the thread go, to draw the screen and to keep the extractor supplied. */
+const PAGES_PER_TURN = 8;
+
 async function carryInto(sql: Sql, manualId: string, pageNo: number): Promise<Carry> {
   const [row] = await sql.all<{ carry: string }>(
     'SELECT carry FROM searchBatches WHERE manualId = ? AND lastPage < ? ORDER BY lastPage DESC LIMIT 1',
@@ -19,7 +22,7 @@ async function carryInto(sql: Sql, manualId: string, pageNo: number): Promise<Ca
   return row ? (JSON.parse(row.carry) as Carry) : FIRST_PAGE;
 }
 
-/** Indexes the next batch of pages, in three statements. Batches come in page order. */
+/** Indexes the next batch of pages. Batches come in page order. */
 export async function indexPages(
   sql: Sql,
   manualId: string,
@@ -29,24 +32,23 @@ export async function indexPages(
   if (!first) return;
   let carry = await carryInto(sql, manualId, first.pageNo);
   const index: PostingsByTerm = new Map();
-  const rows = pages.map((page) => {
+  const indexPage = (page: ExtractedPage): SqlValue[] => {
     const tokens = tokenize(page.text);
     const lines = readLines(page);
     const read = readPassages(page.text, lines, tokens, carry);
     carry = read.carry;
     addPagePostings(index, page.pageNo, tokens);
     addPassagePostings(index, page.pageNo, read.page);
-    return [
-      manualId,
-      page.pageNo,
-      JSON.stringify(numberClues(page, lines)),
-      JSON.stringify(read.page),
-    ];
-  });
-  await sql.run(
-    `INSERT OR REPLACE INTO searchPages VALUES ${rows.map(() => '(?, ?, ?, ?)').join()}`,
-    rows.flat()
-  );
+    const clues = numberClues(page, lines);
+    return [manualId, page.pageNo, JSON.stringify(clues), JSON.stringify(read.page)];
+  };
+  for (let done = 0; done < pages.length; done += PAGES_PER_TURN) {
+    const rows = pages.slice(done, done + PAGES_PER_TURN).map(indexPage);
+    await sql.run(
+      `INSERT OR REPLACE INTO searchPages VALUES ${rows.map(() => '(?, ?, ?, ?)').join()}`,
+      rows.flat()
+    );
+  }
   await sql.run('INSERT OR REPLACE INTO searchBatches VALUES (?, ?, ?, ?)', [
     manualId,
     Math.max(...pages.map(({ pageNo }) => pageNo)),

@@ -223,7 +223,7 @@ test.each([
   [
     'max weight',
     "a table's test condition",
-    '^ Manual|Performance\n# Take-off distance\nWeight = 600 kg',
+    '# SECTION 5 PERFORMANCE\n## Take-off distance\nWeight = 600 kg',
   ],
   [
     'max baggage',
