@@ -2,6 +2,9 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
+// All checkouts share Metro's cache, and a DOM component's entry holds its absolute path.
+config.cacheVersion = __dirname;
+
 // expo-sqlite's browser build is WebAssembly.
 config.resolver.assetExts.push('wasm');
 

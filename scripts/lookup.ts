@@ -13,7 +13,7 @@ async function lookUp(paths: string[]): Promise<object[]> {
   if (!pdf || !queryFile) throw new Error('Usage: npm run -s lookup -- MANUAL.pdf QUERIES.json');
   const queries = z
     .array(z.string(), 'The queries must be a JSON array of strings')
-    .parse(JSON.parse(await readFile(queryFile, 'utf8')));
+    .parse(JSON.parse(new TextDecoder().decode(await readFile(queryFile))));
   const { database, manual } = await importUnderNode(pdf);
   const manualSearch = openSearch(database, manual.id);
   return Promise.all(

@@ -16,6 +16,11 @@ const GRID_CHAR_WIDTH = 8;
 const cellsOf = (lines: Marked): Marked[][] =>
   splitMarked(lines, '\n').map((line) => splitMarked(line, '\t'));
 
+const MAX_ROOMY_COLUMNS = 3;
+
+const gridType = (cells: Marked[]): 'secondary' | 'caption' =>
+  cells.length > MAX_ROOMY_COLUMNS ? 'caption' : 'secondary';
+
 /** A passage with its table rows ruled apart, so that a value is never read with the wrong row. */
 export default function QuotedRows({ quote, heading }: Props): ReactElement {
   const { divider, secondaryText, text } = usePalette();
@@ -36,6 +41,7 @@ export default function QuotedRows({ quote, heading }: Props): ReactElement {
             style={[
               styles.row,
               !isGrid && styles.flowing,
+              cells.length === 2 && styles.pair,
               isRuled && [styles.ruled, { borderColor: divider }],
             ]}
           >
@@ -43,7 +49,7 @@ export default function QuotedRows({ quote, heading }: Props): ReactElement {
               <QuotedText
                 key={place}
                 quote={cell}
-                variant={isGrid ? 'caption' : variant}
+                variant={isGrid ? gridType(cells) : variant}
                 color={isHeading ? secondaryText : text}
                 style={isGrid ? styles.gridCell : styles.cell}
               />
@@ -58,7 +64,9 @@ export default function QuotedRows({ quote, heading }: Props): ReactElement {
 const styles = StyleSheet.create({
   rows: { gap: space.xs },
   row: { flexDirection: 'row' },
-  flowing: { flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.lg },
+  // Spread out, the cells of a longer row would seem to stand over figures that are not theirs.
+  flowing: { flexWrap: 'wrap', columnGap: space.lg },
+  pair: { justifyContent: 'space-between' },
   ruled: { borderTopWidth: 1, paddingTop: space.xs },
   cell: { maxWidth: '100%' },
   gridCell: { flex: 1, textAlign: 'center' },

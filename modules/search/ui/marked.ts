@@ -20,7 +20,8 @@ export function splitMarked({ text, highlights }: Marked, separator: '\n' | '\t'
   });
 }
 
-const MIN_GRID_COLUMNS = 4;
+const MIN_GRID_COLUMNS = 3;
+const MAX_CELL_LINES = 2;
 /** A column's head may be a letter wider than its share, since heads are mostly narrow capitals. */
 const SLACK_CHARS = 1;
 
@@ -28,9 +29,7 @@ const SLACK_CHARS = 1;
 export function isGridRow(row: Marked[], rows: Marked[][], lineChars: number): boolean {
   const alike = rows.filter(({ length }) => length === row.length);
   const room = lineChars / row.length + SLACK_CHARS;
-  return (
-    row.length >= MIN_GRID_COLUMNS &&
-    alike.length > 1 &&
-    alike.flat().every(({ text }) => text.length <= room)
-  );
+  const fits = ({ text }: Marked): boolean =>
+    text.length <= room * MAX_CELL_LINES && text.split(' ').every(({ length }) => length <= room);
+  return row.length >= MIN_GRID_COLUMNS && alike.length > 1 && alike.flat().every(fits);
 }
