@@ -1,8 +1,9 @@
+import { MAX_ASK_PAGES, MAX_QUESTION_CHARS } from '@/constants/backend';
 import type { Sql } from '@/lib/db/database';
 
 import { unfinishedWord } from '../logic/completions';
 import { isStopWord } from '../logic/concepts';
-import { askKeys, MAX_ASK_PAGES, pagesHolding } from '../logic/matching/askPages';
+import { askKeys, pagesHolding } from '../logic/matching/askPages';
 import { cardsOf } from '../logic/matching/cards';
 import { rankMatches } from '../logic/matching/matches';
 import { candidatesOf, keysOf } from '../logic/matching/passageIndex';
@@ -15,8 +16,6 @@ import { KEY_LIMITS } from '../logic/vocabulary/topics';
 
 import { readIndex, readSearchPages } from './indexReads';
 
-/** The longest question that Ask takes. */
-const MAX_QUESTION_CHARS = 500;
 /** Doubtful passages leave at least one of Ask's pages to the wider ranking. */
 const MAX_PASSAGE_PAGES = 3;
 

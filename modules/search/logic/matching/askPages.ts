@@ -1,8 +1,8 @@
+import { MAX_ASK_PAGES } from '@/constants/backend';
+
 import { pagesOf, type PostingsByTerm } from '../postings';
 
 import { conceptKey, costOfPosting, pageOfPosting } from './passageIndex';
-
-export const MAX_ASK_PAGES = 4;
 
 /** A word in running text says less of a page than one in a heading or beside a value. */
 const IN_TEXT_WEIGHT = 0.5;
